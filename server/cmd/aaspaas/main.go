@@ -1,0 +1,72 @@
+// Command aaspaas is the production server.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"aaspaas/internal/app"
+	"aaspaas/internal/clock"
+	"aaspaas/internal/config"
+	"aaspaas/internal/database"
+	"aaspaas/internal/sms"
+)
+
+var errUsage = errors.New("usage: aaspaas serve | migrate")
+
+func main() {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	if err := run(os.Args[1:]); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run(arguments []string) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	if len(arguments) == 0 {
+		return errUsage
+	}
+	switch arguments[0] {
+	case "serve":
+		return serve(ctx)
+	case "migrate":
+		return migrate()
+	default:
+		return errUsage
+	}
+}
+
+// vendors holds the production adapters, each configured by its own environment variables.
+type vendors struct {
+	Sms sms.HTTPSender
+}
+
+func serve(ctx context.Context) error {
+	settings, settingsErr := config.Load(env.ToMap(os.Environ()))
+	vendor, vendorErr := env.ParseAs[vendors]()
+	if err := errors.Join(settingsErr, vendorErr); err != nil {
+		return err
+	}
+	server, err := app.New(ctx, settings, app.Adapters{Clock: clock.System{}, SmsSender: vendor.Sms})
+	if err != nil {
+		return err
+	}
+	return errors.Join(server.Serve(ctx), server.Close())
+}
+
+func migrate() error {
+	databaseURL := os.Getenv("DATABASE_URL")
+	if databaseURL == "" {
+		return errors.New("DATABASE_URL is not set")
+	}
+	return database.Migrate(databaseURL)
+}

@@ -1,0 +1,86 @@
+// Command dev runs the server on loopback with stand-ins, the /dev routes and sample data.
+package main
+
+import (
+	"context"
+	"errors"
+	"flag"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"net/url"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/rs/cors"
+
+	"aaspaas/dev/devapi"
+	"aaspaas/dev/devconfig"
+	"aaspaas/dev/fake"
+	"aaspaas/internal/app"
+)
+
+var (
+	isTemporary = flag.Bool("temporary", false, "use a new database and Redis namespace, and drop the database on exit")
+	isCheckOnly = flag.Bool("check", false, "exit after checking that PostgreSQL and Redis are reachable")
+)
+
+func main() {
+	flag.Parse()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+	if err := run(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	settings, err := devconfig.Load(nil)
+	if err != nil {
+		return err
+	}
+	if host, _, _ := net.SplitHostPort(settings.APIAddress); !isLoopback(host) {
+		return fmt.Errorf("API_ADDRESS %s is not a loopback address; the /dev routes sign anyone in", settings.APIAddress)
+	}
+	if err := checkServices(ctx, settings); err != nil || *isCheckOnly {
+		return err
+	}
+	if *isTemporary {
+		if settings, err = isolateSettings(settings); err != nil {
+			return err
+		}
+		defer dropDatabase(settings.DatabaseURL)
+	}
+	if err := prepareDatabase(ctx, settings.DatabaseURL); err != nil {
+		return err
+	}
+
+	fakes := fake.NewServices()
+	fakes.SmsInbox.OnMessage = func(message fake.Sms) { fmt.Printf("SMS to %s: %s\n", message.Phone, message.Body) }
+	server, err := app.New(ctx, settings, fakes.Adapters())
+	if err != nil {
+		return err
+	}
+	server.APIHandler = allowPreviewOrigin(devapi.NewHandler(server, fakes))
+	fmt.Printf("API: http://%s\n", settings.APIAddress)
+	return errors.Join(server.Serve(ctx), server.Close())
+}
+
+// allowPreviewOrigin lets the browser preview, which has its own loopback port, call the API.
+func allowPreviewOrigin(next http.Handler) http.Handler {
+	return cors.New(cors.Options{
+		AllowOriginFunc: func(origin string) bool {
+			address, err := url.Parse(origin)
+			return err == nil && isLoopback(address.Hostname())
+		},
+		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+		AllowedHeaders: []string{"*"},
+		MaxAge:         600,
+	}).Handler(next)
+}
+
+func isLoopback(host string) bool { return host == "localhost" || net.ParseIP(host).IsLoopback() }

@@ -1,0 +1,67 @@
+// Package app builds the server from its settings and its outside services.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+
+	"github.com/redis/go-redis/v9"
+
+	"aaspaas/internal/auth"
+	"aaspaas/internal/clock"
+	"aaspaas/internal/config"
+	"aaspaas/internal/database"
+	"aaspaas/internal/httpapi"
+	"aaspaas/internal/ratelimit"
+)
+
+// Adapters are the outside services. The production entry point passes real ones; dev and tests pass fakes.
+type Adapters struct {
+	Clock     clock.Clock
+	SmsSender auth.SmsSender
+}
+
+// App is a server that is ready to listen.
+type App struct {
+	Config     config.Config
+	DB         *database.DB
+	Redis      *redis.Client
+	Services   *httpapi.Server
+	APIHandler http.Handler
+}
+
+// New connects to a migrated database and to Redis. The caller closes the App.
+func New(ctx context.Context, settings config.Config, adapters Adapters) (*App, error) {
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	db, err := database.Open(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{Config: settings, DB: db, Redis: redis.NewClient(redisOptions)}
+	if err := app.wire(ctx, adapters); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+// Close releases the connections.
+func (a *App) Close() error {
+	a.DB.Pool.Close()
+	return a.Redis.Close()
+}
+
+func (a *App) wire(_ context.Context, adapters Adapters) (err error) {
+	db, appClock := a.DB, adapters.Clock
+	a.Services = &httpapi.Server{
+		Config:  a.Config,
+		Limiter: ratelimit.New(a.Redis, a.Config.RedisNamespace),
+		Auth:    &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+	}
+	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())
+	return err
+}

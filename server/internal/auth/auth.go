@@ -1,0 +1,60 @@
+// Package auth signs users in with one-time codes and keeps their sessions and roles.
+package auth
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"aaspaas/internal/apperr"
+	"aaspaas/internal/clock"
+	"aaspaas/internal/database"
+	"aaspaas/internal/store"
+)
+
+// SmsSender delivers a text message to an E.164 number.
+type SmsSender interface {
+	SendSms(ctx context.Context, phone, body string) error
+}
+
+// Service holds the dependencies of the package.
+type Service struct {
+	DB        *database.DB
+	Clock     clock.Clock
+	SmsSender SmsSender
+	TokenKey  []byte
+}
+
+// Account is a user that has not been deleted.
+type Account = store.GetAccountRow
+
+// GetAccount returns the account of userID.
+func (s *Service) GetAccount(ctx context.Context, userID uuid.UUID) (Account, error) {
+	account, err := s.DB.GetAccount(ctx, userID)
+	if database.IsNotFound(err) {
+		return Account{}, errSessionInvalid
+	}
+	return account, err
+}
+
+// SetRole fixes the role of userID. Repeating the same role succeeds; another role is refused.
+func (s *Service) SetRole(ctx context.Context, userID uuid.UUID, role store.UserRole) (Account, error) {
+	rowCount, err := s.DB.SetUserRole(ctx, store.SetUserRoleParams{ID: userID, Role: role})
+	if err != nil {
+		return Account{}, fmt.Errorf("set role: %w", err)
+	}
+	if rowCount == 0 {
+		return Account{}, apperr.Conflict("role_fixed")
+	}
+	return s.GetAccount(ctx, userID)
+}
+
+// DeleteExpired removes expired sessions, and codes that no longer count towards a limit.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	now := s.Clock.Now()
+	if err := s.DB.DeleteOtpsBefore(ctx, now.Add(-otpLimitWindow)); err != nil {
+		return fmt.Errorf("delete codes: %w", err)
+	}
+	return s.DB.DeleteSessionsBefore(ctx, now)
+}

@@ -1,0 +1,45 @@
+// Package config reads the settings of the server from environment variables.
+package config
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minKeyLength = 32
+
+// Config holds the settings that every entry point needs. docs/operations.md describes each.
+type Config struct {
+	DatabaseURL            string `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string `env:"REDIS_URL,notEmpty"`
+	RedisNamespace         string `env:"REDIS_NAMESPACE" envDefault:"aaspaas"`
+
+	APIAddress        string `env:"API_ADDRESS" envDefault:"127.0.0.1:8080"`
+	BackofficeAddress string `env:"BACKOFFICE_ADDRESS" envDefault:"127.0.0.1:8090"`
+	PublicURL         string `env:"PUBLIC_URL,notEmpty"`
+
+	// TokenKey signs sessions and codes. Replacing it signs everyone out.
+	TokenKey string `env:"TOKEN_KEY,notEmpty"`
+	// DataKey protects stored data. Replacing it makes that data unreadable.
+	DataKey string `env:"DATA_KEY,notEmpty"`
+
+	OtpsPerAddressPerHour       int `env:"OTPS_PER_ADDRESS_PER_HOUR" envDefault:"600"`
+	RequestsPerAddressPerMinute int `env:"REQUESTS_PER_ADDRESS_PER_MINUTE" envDefault:"30000"`
+	RequestsPerUserPerMinute    int `env:"REQUESTS_PER_USER_PER_MINUTE" envDefault:"600"`
+
+	MbtilesPath string `env:"MBTILES_PATH"`
+}
+
+// Load parses environment, and names every missing or unusable setting in its error.
+func Load(environment map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(settings.TokenKey) < minKeyLength || len(settings.DataKey) < minKeyLength {
+		return Config{}, fmt.Errorf("TOKEN_KEY and DATA_KEY must each have at least %d bytes", minKeyLength)
+	}
+	return settings, nil
+}

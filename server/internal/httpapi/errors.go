@@ -1,0 +1,44 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"aaspaas/internal/api"
+	"aaspaas/internal/apperr"
+	"aaspaas/internal/i18n"
+)
+
+// WriteError sends a refusal with its message. It logs any other error and sends a 500 without detail.
+func WriteError(w http.ResponseWriter, r *http.Request, err error) {
+	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		err = apperr.TooLarge("body_too_large").With(i18n.Params{"Limit": formatByteCount(sizeError.Limit)})
+	}
+	language := i18n.FromContext(r.Context())
+	if refusal, isRefusal := errors.AsType[*apperr.Error](err); isRefusal {
+		body := api.Error{Code: refusal.Code, Message: refusal.Localize(language), Field: nilIfZero(refusal.Field)}
+		WriteJSON(w, refusal.HTTPStatus(), body)
+		return
+	}
+	if r.Context().Err() == nil {
+		slog.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
+	}
+	WriteJSON(w, http.StatusInternalServerError, api.Error{Code: "internal", Message: i18n.Translate(language, "error.internal", nil)})
+}
+
+// WriteJSON sends body with the given status.
+func WriteJSON(w http.ResponseWriter, status int, body any) {
+	w.Header().Set("Content-Type", "application/json")
+	w.WriteHeader(status)
+	_ = json.NewEncoder(w).Encode(body) // A write fails only when the client has gone.
+}
+
+func formatByteCount(byteCount int64) string {
+	if byteCount >= 1<<20 {
+		return fmt.Sprintf("%d MB", byteCount>>20)
+	}
+	return fmt.Sprintf("%d KB", byteCount>>10)
+}

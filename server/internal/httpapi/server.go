@@ -1,0 +1,47 @@
+// Package httpapi serves openapi.yaml. It converts between HTTP and the domain packages,
+// and holds no business rules.
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
+
+	"aaspaas/internal/api"
+	"aaspaas/internal/apperr"
+	"aaspaas/internal/auth"
+	"aaspaas/internal/config"
+	"aaspaas/internal/ratelimit"
+)
+
+// Server implements the generated interface, in one file per resource.
+type Server struct {
+	api.StrictServerInterface
+
+	Config  config.Config
+	Limiter *ratelimit.Limiter
+	Auth    *auth.Service
+}
+
+// NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.
+func NewHandler(server *Server, mux *http.ServeMux) (http.Handler, error) {
+	spec, err := api.GetSpec()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
+	// operationRouter authenticates. With a security requirement, the validator would buffer each body to do it again.
+	spec.Security = nil
+	strictHandler := api.NewStrictHandlerWithOptions(server, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeRequestError,
+		ResponseErrorHandlerFunc: WriteError,
+	})
+	api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
+		BaseRouter:       &operationRouter{ServeMux: mux, server: server, spec: spec},
+		ErrorHandlerFunc: writeRequestError,
+	})
+	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
+		WriteError(w, r, apperr.NotFound("route_not_found"))
+	})
+	return gzhttp.GzipHandler(addRequestContext(logRequests(recoverPanics(mux)))), nil
+}

@@ -1,0 +1,2 @@
+DROP TABLE sessions, otp_codes, users;
+DROP TYPE user_role;

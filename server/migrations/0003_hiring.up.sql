@@ -1,0 +1,106 @@
+CREATE TYPE company_status AS ENUM ('pending', 'verified', 'suspended');
+CREATE TYPE job_status AS ENUM ('draft', 'open', 'closed');
+CREATE TYPE stage AS ENUM (
+    'applied', 'shortlisted', 'interview_scheduled', 'interviewed', 'offered', 'hired', 'rejected', 'withdrawn'
+);
+CREATE TYPE invite_status AS ENUM ('sent', 'applied', 'ignored');
+
+CREATE TABLE companies (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    name text NOT NULL,
+    gstin text,
+    logo_id uuid REFERENCES uploads ON DELETE SET NULL,
+    office_lat double precision NOT NULL,
+    office_lng double precision NOT NULL,
+    office_label text NOT NULL,
+    status company_status NOT NULL DEFAULT 'pending',
+    return_reason text,
+    created_at timestamptz NOT NULL
+);
+
+CREATE TABLE recruiters (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    company_id uuid NOT NULL REFERENCES companies,
+    name text NOT NULL
+);
+CREATE INDEX recruiters_company ON recruiters (company_id);
+
+CREATE TABLE jobs (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    company_id uuid NOT NULL REFERENCES companies,
+    status job_status NOT NULL,
+    job_type job_type NOT NULL,
+    lat double precision NOT NULL,
+    lng double precision NOT NULL,
+    min_experience integer NOT NULL,
+    salary_min integer NOT NULL,
+    salary_max integer NOT NULL,
+    openings integer NOT NULL,
+    published_at timestamptz,
+    created_at timestamptz NOT NULL,
+    updated_at timestamptz NOT NULL,
+    title text NOT NULL,
+    location_label text NOT NULL,
+    skills text[] NOT NULL, -- Catalogue ids and custom names.
+    perks text[] NOT NULL,
+    description text NOT NULL,
+    CHECK (salary_min <= salary_max),
+    CHECK (status = 'draft' OR (published_at IS NOT NULL AND cardinality(skills) > 0))
+);
+CREATE INDEX jobs_company ON jobs (company_id, status);
+
+-- seeker_id becomes NULL when the seeker deletes the account.
+CREATE TABLE applications (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    job_id uuid NOT NULL REFERENCES jobs,
+    seeker_id uuid REFERENCES users,
+    stage stage NOT NULL,
+    match_pct integer NOT NULL,
+    distance_tenths_km integer NOT NULL,
+    cell_distance_tenths_km integer NOT NULL, -- From the privacy cell; the only distance a recruiter sees.
+    interview_at timestamptz,
+    interview_note text,
+    created_at timestamptz NOT NULL,
+    updated_at timestamptz NOT NULL,
+    UNIQUE (job_id, seeker_id)
+);
+CREATE INDEX applications_seeker ON applications (seeker_id, updated_at DESC, id DESC);
+
+CREATE TABLE application_events (
+    id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    application_id uuid NOT NULL REFERENCES applications,
+    stage stage NOT NULL,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX application_events_application ON application_events (application_id, id);
+
+CREATE TABLE interview_feedback (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    application_id uuid NOT NULL UNIQUE REFERENCES applications,
+    company_id uuid NOT NULL REFERENCES companies,
+    attended boolean NOT NULL,
+    rating integer NOT NULL CHECK (rating BETWEEN 1 AND 5),
+    note text,
+    created_at timestamptz NOT NULL,
+    voided_at timestamptz
+);
+CREATE INDEX interview_feedback_company ON interview_feedback (company_id, created_at);
+
+CREATE TABLE invites (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    job_id uuid NOT NULL REFERENCES jobs,
+    company_id uuid NOT NULL REFERENCES companies,
+    seeker_id uuid NOT NULL REFERENCES users,
+    status invite_status NOT NULL DEFAULT 'sent',
+    created_at timestamptz NOT NULL,
+    UNIQUE (job_id, seeker_id)
+);
+CREATE INDEX invites_seeker ON invites (seeker_id, created_at DESC, id DESC);
+CREATE INDEX invites_company ON invites (company_id, created_at);
+
+CREATE TABLE saved_jobs (
+    seeker_id uuid NOT NULL REFERENCES users,
+    job_id uuid NOT NULL REFERENCES jobs,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (seeker_id, job_id)
+);
