@@ -1,0 +1,87 @@
+import { version } from '../../package.json';
+import type {
+  ImageResult,
+  PermissionName,
+  Services,
+} from '../../src/services/types';
+import { apiUrl, readDeviceState, TOKEN_KEY } from './deviceState';
+
+async function getPermissionStatus(name: PermissionName) {
+  return name === 'location' ? readDeviceState().locationPermission : 'granted';
+}
+
+function pickImageFile(): Promise<ImageResult> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
+    input.addEventListener('change', () =>
+      resolve({ outcome: 'picked', file: input.files![0] }),
+    );
+    input.addEventListener('cancel', () => resolve({ outcome: 'cancelled' }));
+    input.click();
+  });
+}
+
+/** Records what a phone would hand to another app, for the dev panel and the tests. */
+function recordOutgoing(text: string) {
+  localStorage.setItem('dev:outgoing', text);
+}
+
+export const previewServices: Services = {
+  apiUrl,
+  appVersion: version,
+  deviceLanguages: navigator.languages.map(tag => tag.split('-')[0]),
+  fetch: (request, init) =>
+    readDeviceState().isOffline
+      ? Promise.reject(new TypeError('the device is offline'))
+      : fetch(request, init),
+  tokenStore: {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+    clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  storage: {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key),
+    getAllKeys: async () => Object.keys(localStorage),
+  },
+  connectivity: {
+    subscribe(listener) {
+      const notify = () => listener(!readDeviceState().isOffline);
+      notify();
+      addEventListener('storage', notify);
+      return () => removeEventListener('storage', notify);
+    },
+  },
+  permissions: {
+    check: getPermissionStatus,
+    request: getPermissionStatus,
+    openSettings: async () => recordOutgoing('System settings'),
+  },
+  location: {
+    async getPosition() {
+      const { gpsPosition } = readDeviceState();
+      return gpsPosition
+        ? { outcome: 'found', position: gpsPosition }
+        : { outcome: 'timed_out' };
+    },
+  },
+  imagePicker: { pickImage: pickImageFile },
+  sharing: {
+    async shareText(message) {
+      recordOutgoing(message);
+      return 'shared';
+    },
+  },
+  links: {
+    async openUrl(url) {
+      recordOutgoing(url);
+      return 'opened';
+    },
+    getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
+    subscribe: () => () => {},
+  },
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, radius, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Modal, type ModalProps } from './Modal';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps extends ModalProps {
+  title: string;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ title, footer, children, ...modalProps }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal {...modalProps} position="bottom">
+      <View
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <View style={styles.handle} />
+        <Row style={styles.header}>
+          <Text role="heading" variant="section" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            label={t('common:action.close')}
+            onPress={modalProps.onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  sheet: {
+    maxHeight: '85%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.divider,
+  },
+  header: {
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+  },
+}));

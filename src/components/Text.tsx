@@ -1,0 +1,37 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import {
+  type ColorName,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '../theme';
+
+export const MAX_FONT_SCALE = 1.5;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const textAlign = isCentered ? 'center' : undefined;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { getErrorMessage } from '../api/errors';
+import { Toast, type ToastProps } from '../components/Toast';
+import { createRequiredContext } from '../utils/createRequiredContext';
+
+const DURATION_MS = { success: 2500, info: 4000, error: 5000 };
+
+interface Toasts {
+  showSuccess(message: string): void;
+  showInfo(message: string): void;
+  /** Takes a failed request, or a message. */
+  showError(error: unknown): void;
+}
+
+const [ToastContext, useToast] = createRequiredContext<Toasts>('ToastContext');
+
+export { useToast };
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastProps | null>(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), DURATION_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const toasts = useMemo<Toasts>(
+    () => ({
+      showSuccess: message => setToast({ kind: 'success', message }),
+      showInfo: message => setToast({ kind: 'info', message }),
+      showError: error =>
+        setToast({
+          kind: 'error',
+          message: typeof error === 'string' ? error : getErrorMessage(error),
+        }),
+    }),
+    [],
+  );
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {toast && <Toast {...toast} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+
+import { useAccount } from '../api/account';
+import type { User } from '../api/schema';
+import { QueryView } from '../components/QueryView';
+import { useSession } from '../context/SessionContext';
+import { CodeScreen } from '../screens/auth/CodeScreen';
+import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
+import { SplashScreen } from '../screens/auth/SplashScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { useTheme } from '../theme';
+import { RootStack } from './RootStack';
+
+const screenOptions = { headerShown: false };
+
+export function RootNavigator() {
+  const { token } = useSession();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.page },
+      }}
+      documentTitle={{ enabled: false }}
+    >
+      {token ? <AccountStack /> : <SignInStack />}
+    </NavigationContainer>
+  );
+}
+
+function SignInStack() {
+  return (
+    <RootStack.Navigator screenOptions={screenOptions}>
+      <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+      <RootStack.Screen name="Code" component={CodeScreen} />
+    </RootStack.Navigator>
+  );
+}
+
+function AccountStack() {
+  const account = useAccount();
+  return (
+    <QueryView query={account} skeleton={<SplashScreen />}>
+      {user => (
+        <RootStack.Navigator screenOptions={screenOptions}>
+          {renderAccountScreens(user)}
+        </RootStack.Navigator>
+      )}
+    </QueryView>
+  );
+}
+
+/** The state of the account selects the screens, so an unfinished sign-up resumes where it stopped. */
+function renderAccountScreens(user: User) {
+  switch (user.role) {
+    default:
+      return (
+        <RootStack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+      );
+  }
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SeekerTabParams = {
+  Jobs: undefined;
+  Applications: { section?: 'applied' | 'invites' | 'saved' } | undefined;
+  Refer: undefined;
+  Profile: undefined;
+};
+
+export type EmployerTabParams = {
+  Dashboard: undefined;
+  Talent: { jobId?: string } | undefined;
+  Alerts: undefined;
+  Company: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  Code: { phone: string; resendAfterSeconds: number };
+  RoleChoice: undefined;
+
+  SeekerOnboarding: undefined;
+  SeekerTabs: NavigatorScreenParams<SeekerTabParams> | undefined;
+  JobDetail: { jobId: string };
+  EditHome: undefined;
+  EditTravel: undefined;
+  PayoutDetail: { payoutId: string };
+
+  EmployerOnboarding: undefined;
+  EmployerTabs: NavigatorScreenParams<EmployerTabParams> | undefined;
+  Applicants: { jobId: string };
+  ApplicantDetail: { applicationId: string };
+
+  Notifications: undefined;
+  Settings: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

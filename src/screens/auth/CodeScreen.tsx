@@ -1,0 +1,136 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { OtpInputRef } from 'react-native-otp-entry';
+
+import { useRequestOtp, useVerifyOtp } from '../../api/account';
+import { getErrorMessage } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/Field';
+import { IconTile } from '../../components/IconTile';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { WriteButton } from '../../components/WriteButton';
+import { useToast } from '../../context/ToastContext';
+import type { RootScreenProps } from '../../navigation/types';
+import { formatPhone } from '../../utils/format';
+import { useCountdown } from '../../utils/useCountdown';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+
+export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
+  const { t } = useTranslation();
+  const { phone, resendAfterSeconds } = route.params;
+  const input = useRef<OtpInputRef>(null);
+  const [code, setCode] = useState('');
+  const verifyOtp = useVerifyOtp();
+
+  function changeCode(newCode: string) {
+    setCode(newCode);
+    if (newCode.length === CODE_LENGTH) {
+      verifyOtp.mutate({ phone, code: newCode });
+    } else {
+      verifyOtp.reset();
+    }
+  }
+
+  function clearCode() {
+    input.current?.clear();
+    changeCode('');
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <WriteButton
+          label={t('auth:code.submit')}
+          isBusy={verifyOtp.isPending}
+          isDisabled={code.length < CODE_LENGTH}
+          onPress={() => verifyOtp.mutate({ phone, code })}
+        />
+      }
+    >
+      <ScrollContent isForm>
+        <Column gap="sm" style={styles.heading}>
+          <IconTile icon="message-lock-outline" size={96} />
+          <Text role="heading" variant="title" isCentered>
+            {t('auth:code.title')}
+          </Text>
+          <Column style={styles.heading}>
+            <Text color="textSecondary" isCentered>
+              {t('auth:code.sentTo')}
+            </Text>
+            <Row gap="xs">
+              <Text variant="cardTitle">{formatPhone(phone)}</Text>
+              <Button
+                variant="text"
+                label={t('common:action.change')}
+                onPress={navigation.goBack}
+              />
+            </Row>
+          </Column>
+        </Column>
+        <Column gap="sm">
+          <CodeInput
+            ref={input}
+            hasError={verifyOtp.isError}
+            onChange={changeCode}
+          />
+          {verifyOtp.isError && (
+            <ErrorMessage message={getErrorMessage(verifyOtp.error)} />
+          )}
+          <ResendButton
+            phone={phone}
+            delaySeconds={resendAfterSeconds}
+            onResent={clearCode}
+          />
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function ResendButton({
+  phone,
+  delaySeconds,
+  onResent,
+}: {
+  phone: string;
+  delaySeconds: number;
+  onResent(): void;
+}) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const requestOtp = useRequestOtp();
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const seconds = useCountdown(sentAtMs + delaySeconds * 1000);
+
+  function resend() {
+    requestOtp.mutate(phone, {
+      onSuccess() {
+        setSentAtMs(Date.now());
+        toast.showSuccess(t('auth:code.resent'));
+        onResent();
+      },
+      onError: toast.showError,
+    });
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={
+        seconds > 0
+          ? t('auth:code.resendIn', { seconds })
+          : t('auth:code.resend')
+      }
+      isDisabled={seconds > 0}
+      isBusy={requestOtp.isPending}
+      onPress={resend}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'center' } });

@@ -1,0 +1,12 @@
+import { i18n } from '../i18n';
+import { formatDayAndTime, formatTimeAgo } from './dates';
+
+test('shows a late UTC evening as the next IST day', () => {
+  expect(formatDayAndTime(i18n.t, '2027-01-11T18:45:00Z')).toBe(
+    'Tue 12 Jan, 12:15 am',
+  );
+});
+
+test('counts whole days for an old time', () => {
+  expect(formatTimeAgo(i18n.t, Date.now() - 50 * 3_600_000)).toBe('2 days ago');
+});
