@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+
+import type { TravelMode } from '../api/schema';
+import type { IconName } from './Icon';
+
+export const travelModeIcons: Record<TravelMode, IconName> = {
+  walk: 'walk',
+  cycle: 'bike',
+  two_wheeler: 'moped',
+  auto: 'rickshaw',
+  bus: 'bus',
+};
+
+/** Returns the name of mode: "Bike". */
+export function getTravelModeLabel(t: TFunction, mode: TravelMode): string {
+  return t(`pickers:travelMode.${mode}.label`);
+}
+
+/** Returns mode as it reads inside a sentence: "by bike", "on foot". */
+export function getTravelModePhrase(t: TFunction, mode: TravelMode): string {
+  return t(`pickers:travelMode.${mode}.phrase`);
+}
