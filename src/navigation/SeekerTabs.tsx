@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { useApplications } from '../api/applications';
+import { useInvites } from '../api/invites';
+import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
+import { createTabOptions, renderTabBar } from './TabBar';
+import type { SeekerTabParams } from './types';
+
+const Tabs = createBottomTabNavigator<SeekerTabParams>();
+
+export function SeekerTabs() {
+  const { t } = useTranslation();
+  const inviteCount = useInvites().data?.pages[0].total_count;
+  // Loaded here so that the applications are available offline even if their tab was never opened.
+  useApplications();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Applications"
+        component={ApplicationsScreen}
+        options={{
+          ...createTabOptions(
+            t('common:tab.applications'),
+            'file-document-outline',
+            'file-document',
+          ),
+          tabBarBadge: inviteCount,
+        }}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useApply } from '../../api/applications';
+import { useIsOnline } from '../../api/connection';
+import { useDeclineInvite } from '../../api/invites';
+import type { Invite } from '../../api/schema';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { WriteButton } from '../../components/WriteButton';
+import { useToast } from '../../context/ToastContext';
+import { spacing } from '../../theme';
+import { formatTimeAgo } from '../../utils/dates';
+import { SeekerJobCard } from '../jobs/SeekerJobCard';
+
+export function InviteCard({ invite }: { invite: Invite }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const apply = useApply(invite.job_id);
+  const decline = useDeclineInvite();
+  // An answered invite stays on screen until the list has reloaded.
+  const isAccepting = apply.isPending || apply.isSuccess;
+  const isDeclining = decline.isPending || decline.isSuccess;
+
+  function acceptInvite() {
+    apply.mutate(undefined, {
+      onSuccess: () => toast.showSuccess(t('applications:sent')),
+      onError: toast.showError,
+    });
+  }
+
+  function declineInvite() {
+    decline.mutate(invite.id, {
+      onSuccess: () => toast.showSuccess(t('applications:invite.declined')),
+      onError: toast.showError,
+    });
+  }
+
+  return (
+    <Column gap="sm" style={styles.invite}>
+      <Row gap="xs">
+        <Icon name="email-heart-outline" size={18} color="link" />
+        <Text variant="metaMedium" color="textSecondary">
+          {t('applications:invite.received', {
+            age: formatTimeAgo(t, invite.created_at),
+          })}
+        </Text>
+      </Row>
+      {invite.job && <SeekerJobCard job={invite.job} />}
+      <Row style={styles.actions}>
+        <Button
+          variant="neutral"
+          label={t('applications:invite.decline')}
+          isBusy={isDeclining}
+          isDisabled={!isOnline || isAccepting}
+          onPress={declineInvite}
+          style={styles.decline}
+        />
+        <WriteButton
+          label={t('applications:invite.accept')}
+          isBusy={isAccepting}
+          isDisabled={isDeclining}
+          onPress={acceptInvite}
+          style={styles.accept}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  invite: { paddingBottom: spacing.md },
+  actions: { alignItems: 'flex-start' },
+  decline: { flex: 1 },
+  accept: { flex: 2 },
+});

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import type { JobCard as Job } from '../../api/schema';
+import { JobCard } from '../../components/JobCard';
+import { SaveJobButton } from './SaveJobButton';
+
+/** A JobCard that opens Job Detail and can be saved. It renders again only when its job changes. */
+export const SeekerJobCard = memo(({ job }: { job: Job }) => {
+  const navigation = useNavigation();
+  return (
+    <JobCard
+      job={job}
+      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+      action={<SaveJobButton key={job.id} job={job} />}
+    />
+  );
+});
