@@ -14,6 +14,7 @@ import { SplashScreen } from '../screens/auth/SplashScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useTheme } from '../theme';
 import { RootStack } from './RootStack';
+import { renderSeekerScreens } from './seekerScreens';
 
 const screenOptions = { headerShown: false };
 
@@ -59,6 +60,8 @@ function AccountStack() {
 /** The state of the account selects the screens, so an unfinished sign-up resumes where it stopped. */
 function renderAccountScreens(user: User) {
   switch (user.role) {
+    case 'seeker':
+      return renderSeekerScreens();
     default:
       return (
         <RootStack.Screen name="RoleChoice" component={RoleChoiceScreen} />
