@@ -18,5 +18,5 @@ func (d routes) advanceClock(r *http.Request) (any, error) {
 		return nil, apperr.InvalidValue("value_negative", "hours", nil)
 	}
 	d.fakes.Clock.Advance(time.Duration(body.Hours * float64(time.Hour)))
-	return map[string]any{"now": d.fakes.Clock.Now()}, nil
+	return map[string]any{"now": d.fakes.Clock.Now()}, d.app.Worker.RunSweeps(r.Context())
 }

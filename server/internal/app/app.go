@@ -15,6 +15,7 @@ import (
 	"aaspaas/internal/database"
 	"aaspaas/internal/httpapi"
 	"aaspaas/internal/ratelimit"
+	"aaspaas/internal/worker"
 )
 
 // Adapters are the outside services. The production entry point passes real ones; dev and tests pass fakes.
@@ -30,6 +31,7 @@ type App struct {
 	Redis      *redis.Client
 	Services   *httpapi.Server
 	APIHandler http.Handler
+	Worker     *worker.Worker
 }
 
 // New connects to a migrated database and to Redis. The caller closes the App.
@@ -62,6 +64,7 @@ func (a *App) wire(_ context.Context, adapters Adapters) (err error) {
 		Limiter: ratelimit.New(a.Redis, a.Config.RedisNamespace),
 		Auth:    &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
 	}
+	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())
 	return err
 }

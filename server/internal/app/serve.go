@@ -17,7 +17,12 @@ const shutdownTimeout = 20 * time.Second
 // Serve runs until ctx ends or a part fails, then finishes the requests in progress.
 func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
+	if a.Config.RunAPI {
+		group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
+	}
+	if a.Config.RunWorker {
+		group.Go(func() error { return a.Worker.Run(ctx) })
+	}
 	return group.Wait()
 }
 

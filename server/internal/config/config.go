@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/caarlos0/env/v11"
@@ -15,6 +16,9 @@ type Config struct {
 	DatabaseMaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	RedisURL               string `env:"REDIS_URL,notEmpty"`
 	RedisNamespace         string `env:"REDIS_NAMESPACE" envDefault:"aaspaas"`
+
+	RunAPI    bool `env:"RUN_API" envDefault:"true"`
+	RunWorker bool `env:"RUN_WORKER" envDefault:"true"`
 
 	APIAddress        string `env:"API_ADDRESS" envDefault:"127.0.0.1:8080"`
 	BackofficeAddress string `env:"BACKOFFICE_ADDRESS" envDefault:"127.0.0.1:8090"`
@@ -40,6 +44,9 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	if len(settings.TokenKey) < minKeyLength || len(settings.DataKey) < minKeyLength {
 		return Config{}, fmt.Errorf("TOKEN_KEY and DATA_KEY must each have at least %d bytes", minKeyLength)
+	}
+	if !settings.RunAPI && !settings.RunWorker {
+		return Config{}, errors.New("RUN_API and RUN_WORKER must not both be false")
 	}
 	return settings, nil
 }

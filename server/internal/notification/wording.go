@@ -1,0 +1,65 @@
+package notification
+
+import (
+	"encoding/json"
+	"fmt"
+	"strconv"
+	"time"
+
+	"aaspaas/internal/clock"
+	"aaspaas/internal/i18n"
+	"aaspaas/internal/store"
+)
+
+// wording puts one stored notification into a language.
+// Its messages have the ids notification.<type>[.<variant>].<part>.
+type wording struct {
+	language i18n.Language
+	idPrefix string
+	data     Data
+	params   i18n.Params
+}
+
+func newWording(row store.NotificationDetail, language i18n.Language) (wording, error) {
+	var data Data
+	if err := json.Unmarshal(row.Data, &data); err != nil {
+		return wording{}, fmt.Errorf("decode data of notification %s: %w", row.ID, err)
+	}
+	idPrefix := "notification." + string(row.Type) + "."
+	if data.Variant != "" {
+		idPrefix += data.Variant + "."
+	}
+	params := i18n.Params{
+		"Job":         textOr(row.JobTitle, ""),
+		"Location":    textOr(row.JobLocation, ""),
+		"Company":     textOr(row.CompanyName, ""),
+		"Applicant":   textOr(row.ApplicantName, i18n.MessageID("notification.anonymous_applicant")),
+		"Note":        textOr(row.InterviewNote, ""),
+		"Amount":      i18n.FormatRupees(data.AmountINR),
+		"Destination": data.MaskedDestination,
+		"PayoutID":    data.PayoutID,
+		"Reason":      data.Reason,
+	}
+	if !data.InterviewAt.IsZero() {
+		params["Time"] = formatTime(data.InterviewAt, language)
+	}
+	return wording{language: language, idPrefix: idPrefix, data: data, params: params}, nil
+}
+
+func (w wording) translate(part string) string {
+	return i18n.Translate(w.language, w.idPrefix+part, w.params)
+}
+
+func textOr(text *string, fallback any) any {
+	if text == nil {
+		return fallback
+	}
+	return *text
+}
+
+// formatTime returns an instant in IST, such as "12 Jan, 10:30 AM".
+func formatTime(instant time.Time, language i18n.Language) string {
+	local := instant.In(clock.IST)
+	month := i18n.Translate(language, "notification.month."+strconv.Itoa(int(local.Month())), nil)
+	return fmt.Sprintf("%d %s, %s", local.Day(), month, local.Format("3:04 PM"))
+}

@@ -1,0 +1,2 @@
+-- name: SendSignal :exec
+SELECT pg_notify(@channel::text, @payload::text);
