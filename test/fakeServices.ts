@@ -1,3 +1,4 @@
+import { TileMapView } from '../src/components/map/TileMapView';
 import type {
   KeyValueStorage,
   Services,
@@ -57,6 +58,7 @@ export const defaultServices: Omit<
   },
   imagePicker: { pickImage: async () => ({ outcome: 'cancelled' }) },
   sharing: { shareText: async () => 'shared' },
+  MapView: TileMapView,
   links: {
     openUrl: async () => 'opened',
     getInitialUrl: async () => null,

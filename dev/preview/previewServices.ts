@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { TileMapView } from '../../src/components/map/TileMapView';
 import type {
   ImageResult,
   PermissionName,
@@ -76,6 +77,7 @@ export const previewServices: Services = {
       return 'shared';
     },
   },
+  MapView: TileMapView,
   links: {
     async openUrl(url) {
       recordOutgoing(url);

@@ -1,4 +1,7 @@
+import type { ComponentType } from 'react';
+
 import type { Position } from '../utils/geo';
+import type { MapViewProps } from './map';
 
 export type Unsubscribe = () => void;
 
@@ -80,4 +83,5 @@ export interface Services {
   imagePicker: ImagePicker;
   sharing: Sharing;
   links: Links;
+  MapView: ComponentType<MapViewProps>;
 }

@@ -48,6 +48,9 @@ export const lightColors = {
   error: lightTones.error.text,
   star: '#F59E0B',
   workplace: '#15803D',
+  mapLand: '#EEF2EA',
+  mapCircle: 'rgba(37, 99, 235, 0.08)',
+  mapClusterHalo: 'rgba(37, 99, 235, 0.25)',
   scrim: '#000000',
 };
 
@@ -69,6 +72,8 @@ export const darkColors: Colors = {
   success: darkTones.success.text,
   warning: darkTones.warning.text,
   error: darkTones.error.text,
+  mapLand: '#1A2230',
+  mapCircle: 'rgba(127, 176, 250, 0.08)',
 };
 
 export const tones = { light: lightTones, dark: darkTones };

@@ -26,6 +26,7 @@ export const sizes = {
 export const shadows = {
   card: '0 1px 4px rgba(17, 24, 39, 0.06)',
   floating: '0 4px 14px rgba(17, 24, 39, 0.16)',
+  marker: '0 2px 5px rgba(17, 24, 39, 0.28)',
   primary: '0 4px 10px rgba(37, 99, 235, 0.28)',
 } as const;
 
