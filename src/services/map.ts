@@ -42,7 +42,8 @@ export interface Viewport {
 }
 
 export interface MapHandle {
-  fitBounds(bounds: Bounds): void;
+  /** Without padding, it uses that of the props. */
+  fitBounds(bounds: Bounds, padding?: MapPadding): void;
   zoomBy(levels: number): void;
 }
 

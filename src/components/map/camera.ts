@@ -7,7 +7,7 @@ export const TILE_SIZE_DP = 256;
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 18;
 /** Bounds around a single point would otherwise fit at an infinite zoom. */
-const MAX_FIT_ZOOM = 16;
+export const MAX_FIT_ZOOM = 16;
 const DEFAULT_PADDING = { top: 16, right: 16, bottom: 16, left: 16 };
 
 export type Point = { x: number; y: number };

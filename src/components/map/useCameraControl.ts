@@ -43,10 +43,10 @@ export function useCameraControl({
     moveCamera(target, true);
   }
 
-  function fitBounds(target: Bounds) {
+  function fitBounds(target: Bounds, targetPadding = padding) {
     fittedBounds.current = target;
     if (size.width > 0) {
-      moveCamera(fitCamera(target, size, padding), false);
+      moveCamera(fitCamera(target, size, targetPadding), false);
     }
   }
 

@@ -1,0 +1,145 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobFilters, SearchArea } from '../../../api/jobs';
+import type { JobCluster } from '../../../api/schema';
+import { IconButton } from '../../../components/IconButton';
+import { AppMap } from '../../../components/map/AppMap';
+import { getCircleBounds, MAX_FIT_ZOOM } from '../../../components/map/camera';
+import { HomeMarker } from '../../../components/map/markers';
+import { useBottomClearance } from '../../../components/Screen';
+import type { MapHandle, MapMarker, Viewport } from '../../../services/map';
+import { spacing } from '../../../theme';
+import { formatRupees } from '../../../utils/format';
+import { ClusterJobList } from './ClusterJobList';
+import { ClusterMarker } from './ClusterMarker';
+import { RequestStatus } from './RequestStatus';
+import { SelectedJob } from './SelectedJob';
+import { useClusterSelection } from './useClusterSelection';
+import { useVisibleClusters } from './useVisibleClusters';
+
+/** From this zoom, fitting the bounds of a cluster would hardly separate its jobs. */
+const LIST_ZOOM = MAX_FIT_ZOOM - 0.5;
+/** Leaves room for the pins at the edge of a cluster, and for the buttons. */
+const CLUSTER_SIDE_PADDING = 88;
+
+function getClusterId({ job_id, bounds }: JobCluster): string {
+  return job_id ?? `${bounds.south},${bounds.west}`;
+}
+
+/** The Map mode of Jobs Near Me. It fills its parent and runs under the tab bar. */
+export function JobMap({
+  area,
+  filters,
+}: {
+  area: SearchArea;
+  filters: JobFilters;
+}) {
+  const { t } = useTranslation();
+  const bottomClearance = useBottomClearance() - spacing.sm;
+  const map = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<Viewport>();
+  const search = { ...area, ...filters };
+  const circle = {
+    center: { lat: area.lat, lng: area.lng },
+    radiusKm: area.radius_km,
+  };
+  const radiusBounds = getCircleBounds(circle);
+  const { query, clusters } = useVisibleClusters(
+    search,
+    radiusBounds,
+    viewport,
+  );
+  const { selected, select, clearSelection } = useClusterSelection(search);
+
+  function openCluster(cluster: JobCluster) {
+    if (
+      cluster.job_id ||
+      cluster.is_single_spot ||
+      (viewport && viewport.zoom >= LIST_ZOOM)
+    ) {
+      select(cluster);
+    } else {
+      clearSelection();
+      map.current?.fitBounds(cluster.bounds, {
+        top: spacing.xxxl,
+        right: CLUSTER_SIDE_PADDING,
+        bottom: bottomClearance + spacing.xxxl,
+        left: CLUSTER_SIDE_PADDING,
+      });
+    }
+  }
+
+  function toMarker(cluster: JobCluster): MapMarker {
+    const id = getClusterId(cluster);
+    const isSelected = selected !== undefined && id === getClusterId(selected);
+    return {
+      id,
+      position: cluster,
+      label: t('map:cluster', {
+        count: cluster.job_count,
+        salary: formatRupees(cluster.salary_max),
+      }),
+      content: <ClusterMarker cluster={cluster} isSelected={isSelected} />,
+      isOnTop: isSelected,
+      onPress: () => openCluster(cluster),
+    };
+  }
+
+  const homeMarker = {
+    id: 'home',
+    position: circle.center,
+    label: t('map:home'),
+    content: <HomeMarker />,
+  };
+  return (
+    <AppMap
+      ref={map}
+      isInteractive
+      bounds={radiusBounds}
+      padding={{
+        top: spacing.lg,
+        right: spacing.xl,
+        bottom: bottomClearance,
+        left: spacing.xl,
+      }}
+      circle={circle}
+      markers={[homeMarker, ...clusters.map(toMarker)]}
+      onViewportChange={setViewport}
+      onPress={clearSelection}
+      bottomInset={bottomClearance - spacing.sm}
+      controls={
+        <IconButton
+          isRaised
+          icon="crosshairs-gps"
+          label={t('map:recenter')}
+          onPress={() => map.current?.fitBounds(radiusBounds)}
+        />
+      }
+      style={styles.map}
+    >
+      <View
+        pointerEvents="box-none"
+        style={[styles.footer, { bottom: bottomClearance }]}
+      >
+        {selected?.job_id && (
+          <SelectedJob jobId={selected.job_id} onClose={clearSelection} />
+        )}
+        {!selected && !query.data && <RequestStatus query={query} />}
+      </View>
+      {selected && !selected.job_id && (
+        <ClusterJobList
+          search={search}
+          cluster={selected}
+          onClose={clearSelection}
+        />
+      )}
+    </AppMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  footer: { position: 'absolute', right: spacing.lg, left: spacing.lg },
+});
