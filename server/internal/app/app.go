@@ -13,6 +13,7 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
+	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/httpapi"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/worker"
@@ -59,10 +60,15 @@ func (a *App) Close() error {
 
 func (a *App) wire(_ context.Context, adapters Adapters) (err error) {
 	db, appClock := a.DB, adapters.Clock
+	places, err := gazetteer.Load()
+	if err != nil {
+		return err
+	}
 	a.Services = &httpapi.Server{
-		Config:  a.Config,
-		Limiter: ratelimit.New(a.Redis, a.Config.RedisNamespace),
-		Auth:    &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+		Config:    a.Config,
+		Limiter:   ratelimit.New(a.Redis, a.Config.RedisNamespace),
+		Auth:      &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+		Gazetteer: places,
 	}
 	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())

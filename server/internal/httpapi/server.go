@@ -12,6 +12,7 @@ import (
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/auth"
 	"aaspaas/internal/config"
+	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/ratelimit"
 )
 
@@ -19,9 +20,10 @@ import (
 type Server struct {
 	api.StrictServerInterface
 
-	Config  config.Config
-	Limiter *ratelimit.Limiter
-	Auth    *auth.Service
+	Config    config.Config
+	Limiter   *ratelimit.Limiter
+	Auth      *auth.Service
+	Gazetteer *gazetteer.Gazetteer
 }
 
 // NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.
