@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { AppProviders } from './context/AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/types';
@@ -10,7 +11,9 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <AppProviders services={services}>
-        <RootNavigator />
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
       </AppProviders>
     </GestureHandlerRootView>
   );

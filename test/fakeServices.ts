@@ -1,3 +1,4 @@
+import { createFakePushChannel } from '../dev/fakePushChannel';
 import { TileMapView } from '../src/components/map/TileMapView';
 import type {
   KeyValueStorage,
@@ -59,6 +60,7 @@ export const defaultServices: Omit<
   imagePicker: { pickImage: async () => ({ outcome: 'cancelled' }) },
   sharing: { shareText: async () => 'shared' },
   MapView: TileMapView,
+  pushChannel: createFakePushChannel(),
   links: {
     openUrl: async () => 'opened',
     getInitialUrl: async () => null,

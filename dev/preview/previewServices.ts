@@ -5,6 +5,8 @@ import type {
   PermissionName,
   Services,
 } from '../../src/services/types';
+import { createWebSocketPushChannel } from '../../src/services/webSocketPushChannel';
+import { createFakePushChannel, createTestEvent } from '../fakePushChannel';
 import { apiUrl, readDeviceState, TOKEN_KEY } from './deviceState';
 
 async function getPermissionStatus(name: PermissionName) {
@@ -29,6 +31,11 @@ function pickImageFile(): Promise<ImageResult> {
 function recordOutgoing(text: string) {
   localStorage.setItem('dev:outgoing', text);
 }
+
+// The phone gets the server's events, and a test event for each NotificationType posted to `dev:push`.
+const pushChannel = createFakePushChannel(createWebSocketPushChannel(apiUrl));
+new BroadcastChannel('dev:push').onmessage = event =>
+  pushChannel.emit(createTestEvent(event.data));
 
 export const previewServices: Services = {
   apiUrl,
@@ -78,6 +85,7 @@ export const previewServices: Services = {
     },
   },
   MapView: TileMapView,
+  pushChannel,
   links: {
     async openUrl(url) {
       recordOutgoing(url);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import type { Services } from '../services/types';
 import { ApiProvider } from './ApiProvider';
+import { PendingLinkProvider } from './PendingLinkContext';
 import { PreferencesProvider } from './PreferencesContext';
 import { ServicesContext } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
@@ -20,7 +21,9 @@ export function AppProviders({
       <PreferencesProvider fallback={<SplashScreen />}>
         <ToastProvider>
           <SessionProvider fallback={<SplashScreen />}>
-            <ApiProvider>{children}</ApiProvider>
+            <PendingLinkProvider>
+              <ApiProvider>{children}</ApiProvider>
+            </PendingLinkProvider>
           </SessionProvider>
         </ToastProvider>
       </PreferencesProvider>

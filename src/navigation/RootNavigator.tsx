@@ -13,8 +13,10 @@ import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useTheme } from '../theme';
+import { AccountEffects } from './AccountEffects';
 import { RootStack } from './RootStack';
 import { renderSeekerScreens } from './seekerScreens';
+import { renderArticleScreen, renderSettingsScreens } from './settingsScreens';
 
 const screenOptions = { headerShown: false };
 
@@ -40,6 +42,7 @@ function SignInStack() {
     <RootStack.Navigator screenOptions={screenOptions}>
       <RootStack.Screen name="Welcome" component={WelcomeScreen} />
       <RootStack.Screen name="Code" component={CodeScreen} />
+      {renderArticleScreen()}
     </RootStack.Navigator>
   );
 }
@@ -49,9 +52,13 @@ function AccountStack() {
   return (
     <QueryView query={account} skeleton={<SplashScreen />}>
       {user => (
-        <RootStack.Navigator screenOptions={screenOptions}>
-          {renderAccountScreens(user)}
-        </RootStack.Navigator>
+        <>
+          <RootStack.Navigator screenOptions={screenOptions}>
+            {renderAccountScreens(user)}
+            {renderSettingsScreens()}
+          </RootStack.Navigator>
+          {user.is_onboarded && <AccountEffects role={user.role} />}
+        </>
       )}
     </QueryView>
   );

@@ -15,6 +15,8 @@ export type EmployerTabParams = {
   Company: undefined;
 };
 
+export type ArticleName = 'help' | 'privacy' | 'terms' | 'about';
+
 export type RootStackParams = {
   Welcome: undefined;
   Code: { phone: string; resendAfterSeconds: number };
@@ -34,6 +36,8 @@ export type RootStackParams = {
 
   Notifications: undefined;
   Settings: undefined;
+  DeleteAccount: undefined;
+  Article: { name: ArticleName };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =

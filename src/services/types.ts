@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { LiveEvent } from '../api/schema';
 import type { Position } from '../utils/geo';
 import type { MapViewProps } from './map';
 
@@ -68,6 +69,15 @@ export interface Links {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+/** `resync` means that events may have been missed, so shown data must be fetched again. */
+export type PushMessage = LiveEvent | 'resync';
+
+export interface PushChannel {
+  /** Delivers the events of the session of token, until the returned function is called. */
+  register(token: string): Unsubscribe;
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+}
+
 /** Everything that the app needs from the device. Each entry point passes its own. */
 export interface Services {
   apiUrl: string;
@@ -83,5 +93,6 @@ export interface Services {
   imagePicker: ImagePicker;
   sharing: Sharing;
   links: Links;
+  pushChannel: PushChannel;
   MapView: ComponentType<MapViewProps>;
 }

@@ -15,6 +15,7 @@ import { WriteButton } from '../../components/WriteButton';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { setServerError } from '../../utils/setServerError';
+import { LegalLinks } from '../settings/LegalLinks';
 import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
@@ -78,6 +79,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             <Text variant="meta" color="textSecondary" isCentered>
               {t('auth:welcome.consent')}
             </Text>
+            <LegalLinks />
           </Column>
         </Column>
       </ScrollView>

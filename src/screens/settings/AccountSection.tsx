@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount, useSignOut } from '../../api/account';
+import { useIsOnline } from '../../api/connection';
+import { useResendEmailConfirmation } from '../../api/settings';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow, ListSection } from '../../components/ListRow';
+import { useToast } from '../../context/ToastContext';
+import { formatPhone } from '../../utils/format';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useAccount().data;
+  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  return (
+    <ListSection title={t('settings:section.account')}>
+      {user?.email && !user.is_email_confirmed ? (
+        <UnconfirmedEmailRow email={user.email} />
+      ) : null}
+      <ListRow
+        icon="logout"
+        title={t('common:action.signOut')}
+        hint={user && formatPhone(user.phone)}
+        onPress={() => setIsConfirmingSignOut(true)}
+      />
+      <ListRow
+        icon="delete-outline"
+        tone="error"
+        title={t('settings:delete.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingSignOut}
+        onClose={() => setIsConfirmingSignOut(false)}
+        icon="logout"
+        title={t('settings:signOut.title')}
+        message={t('settings:signOut.body')}
+        confirmLabel={t('common:action.signOut')}
+        onConfirm={() => signOut.mutate()}
+      />
+    </ListSection>
+  );
+}
+
+function UnconfirmedEmailRow({ email }: { email: string }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const resend = useResendEmailConfirmation();
+  const isOnline = useIsOnline();
+  return (
+    <ListRow
+      icon="email-alert-outline"
+      tone="warning"
+      title={t('settings:email.title')}
+      hint={t('settings:email.hint', { email })}
+      disabled={resend.isPending || !isOnline}
+      onPress={() =>
+        resend.mutate(undefined, {
+          onSuccess: () => toast.showSuccess(t('settings:email.sent')),
+          onError: toast.showError,
+        })
+      }
+    />
+  );
+}
