@@ -13,9 +13,12 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
+	"aaspaas/internal/datakey"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/httpapi"
+	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
+	"aaspaas/internal/referral"
 	"aaspaas/internal/worker"
 )
 
@@ -58,17 +61,24 @@ func (a *App) Close() error {
 	return a.Redis.Close()
 }
 
-func (a *App) wire(_ context.Context, adapters Adapters) (err error) {
+func (a *App) wire(_ context.Context, adapters Adapters) error {
 	db, appClock := a.DB, adapters.Clock
 	places, err := gazetteer.Load()
 	if err != nil {
 		return err
 	}
+	dataKey, err := datakey.New(a.Config.DataKey)
+	if err != nil {
+		return fmt.Errorf("derive keys from DATA_KEY: %w", err)
+	}
+	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
 	a.Services = &httpapi.Server{
 		Config:    a.Config,
 		Limiter:   ratelimit.New(a.Redis, a.Config.RedisNamespace),
 		Auth:      &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
 		Gazetteer: places,
+		Profiles:  &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
+		Referrals: referrals,
 	}
 	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())

@@ -13,7 +13,9 @@ import (
 	"aaspaas/internal/auth"
 	"aaspaas/internal/config"
 	"aaspaas/internal/gazetteer"
+	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
+	"aaspaas/internal/referral"
 )
 
 // Server implements the generated interface, in one file per resource.
@@ -24,6 +26,8 @@ type Server struct {
 	Limiter   *ratelimit.Limiter
 	Auth      *auth.Service
 	Gazetteer *gazetteer.Gazetteer
+	Profiles  *profile.Service
+	Referrals *referral.Service
 }
 
 // NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.
