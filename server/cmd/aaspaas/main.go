@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
+	"aaspaas/internal/payoutgateway"
 	"aaspaas/internal/sms"
 )
 
@@ -47,7 +48,8 @@ func run(arguments []string) error {
 
 // vendors holds the production adapters, each configured by its own environment variables.
 type vendors struct {
-	Sms sms.HTTPSender
+	Sms    sms.HTTPSender
+	Payout payoutgateway.HTTPGateway
 }
 
 func serve(ctx context.Context) error {
@@ -56,7 +58,7 @@ func serve(ctx context.Context) error {
 	if err := errors.Join(settingsErr, vendorErr); err != nil {
 		return err
 	}
-	server, err := app.New(ctx, settings, app.Adapters{Clock: clock.System{}, SmsSender: vendor.Sms})
+	server, err := app.New(ctx, settings, app.Adapters{Clock: clock.System{}, SmsSender: vendor.Sms, PayoutGateway: vendor.Payout})
 	if err != nil {
 		return err
 	}

@@ -44,9 +44,9 @@ type town struct {
 
 // Columns of the GeoNames files.
 const (
-	detailName, detailAliases, detailLat, detailLng  = 2, 3, 4, 5
-	detailFeature, detailCountry, detailPopulation = 7, 8, 14
-	olderOfficePin, olderOfficeName                = 1, 2
+	detailName, detailAliases, detailLat, detailLng = 2, 3, 4, 5
+	detailFeature, detailCountry, detailPopulation  = 7, 8, 14
+	olderOfficePin, olderOfficeName                 = 1, 2
 )
 
 func (o office) isBranch() bool { return o.Type == "BO" }

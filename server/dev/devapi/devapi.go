@@ -24,6 +24,8 @@ func NewHandler(server *app.App, fakes fake.Services) http.Handler {
 	mux.Handle("GET /dev/sms", respondJSON(dev.listSms))
 	mux.Handle("POST /dev/sessions", respondJSON(dev.createSession))
 	mux.Handle("POST /dev/clock/advance", respondJSON(dev.advanceClock))
+	mux.Handle("POST /dev/payouts/{id}/settle", respondJSON(dev.settlePayout))
+	mux.Handle("POST /dev/wallet/credit", respondJSON(dev.creditWallet))
 	return mux
 }
 

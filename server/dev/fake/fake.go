@@ -5,16 +5,17 @@ import "aaspaas/internal/app"
 
 // Services is one stand-in for each adapter.
 type Services struct {
-	Clock    *Clock
-	SmsInbox *SmsInbox
+	Clock         *Clock
+	SmsInbox      *SmsInbox
+	PayoutGateway *PayoutGateway
 }
 
 // NewServices returns stand-ins in their initial state.
 func NewServices() Services {
-	return Services{Clock: &Clock{}, SmsInbox: &SmsInbox{}}
+	return Services{Clock: &Clock{}, SmsInbox: &SmsInbox{}, PayoutGateway: NewPayoutGateway()}
 }
 
 // Adapters returns the stand-ins in the form that app.New takes.
 func (s Services) Adapters() app.Adapters {
-	return app.Adapters{Clock: s.Clock, SmsSender: s.SmsInbox}
+	return app.Adapters{Clock: s.Clock, SmsSender: s.SmsInbox, PayoutGateway: s.PayoutGateway}
 }

@@ -19,13 +19,15 @@ import (
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/wallet"
 	"aaspaas/internal/worker"
 )
 
 // Adapters are the outside services. The production entry point passes real ones; dev and tests pass fakes.
 type Adapters struct {
-	Clock     clock.Clock
-	SmsSender auth.SmsSender
+	Clock         clock.Clock
+	SmsSender     auth.SmsSender
+	PayoutGateway wallet.PayoutGateway
 }
 
 // App is a server that is ready to listen.
@@ -79,6 +81,7 @@ func (a *App) wire(_ context.Context, adapters Adapters) error {
 		Gazetteer: places,
 		Profiles:  &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
 		Referrals: referrals,
+		Wallets:   &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
 	}
 	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())

@@ -58,3 +58,13 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	}
 	return s.DB.DeleteSessionsBefore(ctx, now)
 }
+
+// LockAccount makes other writers that lock userID, account deletion among them, wait until tx ends.
+// It refuses an account that has been deleted.
+func LockAccount(ctx context.Context, tx *store.Queries, userID uuid.UUID) error {
+	_, err := tx.LockActiveUser(ctx, userID)
+	if database.IsNotFound(err) {
+		return errSessionInvalid
+	}
+	return err
+}

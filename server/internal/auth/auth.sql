@@ -47,3 +47,6 @@ DELETE FROM sessions WHERE id = @id;
 
 -- name: DeleteSessionsBefore :exec
 DELETE FROM sessions WHERE expires_at < @cutoff;
+
+-- name: LockActiveUser :one
+SELECT id FROM users WHERE id = @id AND deleted_at IS NULL FOR NO KEY UPDATE;

@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/wallet"
 )
 
 // Server implements the generated interface, in one file per resource.
@@ -28,6 +29,7 @@ type Server struct {
 	Gazetteer *gazetteer.Gazetteer
 	Profiles  *profile.Service
 	Referrals *referral.Service
+	Wallets   *wallet.Service
 }
 
 // NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.

@@ -1,10 +1,6 @@
 -- name: GetProfile :one
 SELECT sqlc.embed(p), u.email FROM seeker_profiles p JOIN users u ON u.id = p.user_id WHERE p.user_id = @user_id;
 
--- Serialises the writes to one profile, the first save and account deletion included.
--- name: LockProfileOwner :one
-SELECT id FROM users WHERE id = @id AND deleted_at IS NULL FOR NO KEY UPDATE;
-
 -- name: UpsertProfile :exec
 INSERT INTO seeker_profiles (
     user_id, name, photo_id, skills, experience_years, expected_salary, job_types, home_lat, home_lng, home_label,

@@ -7,7 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
-	"aaspaas/internal/apperr"
+	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
 	"aaspaas/internal/referral"
@@ -94,10 +94,8 @@ func (s *Service) edit(ctx context.Context, userID uuid.UUID, change func(*store
 // write stores the profile that build returns, under the lock of its account.
 func (s *Service) write(ctx context.Context, userID uuid.UUID, build func(*store.Queries) (Profile, error)) (profile Profile, err error) {
 	err = s.DB.Transact(ctx, func(tx *store.Queries) error {
-		if _, err := tx.LockProfileOwner(ctx, userID); database.IsNotFound(err) {
-			return apperr.Unauthenticated("session_invalid")
-		} else if err != nil {
-			return fmt.Errorf("lock account: %w", err)
+		if err := auth.LockAccount(ctx, tx, userID); err != nil {
+			return err
 		}
 		if profile, err = build(tx); err != nil {
 			return err
