@@ -14,6 +14,14 @@ export type BannerQuery = Pick<
   'dataUpdatedAt' | 'isRefetchError' | 'isFetching'
 > & { refetch(): unknown };
 
+export function useIsBannerVisible(query?: BannerQuery): boolean {
+  return !useIsOnline() || hasRefreshFailed(query);
+}
+
+function hasRefreshFailed(query?: BannerQuery): boolean {
+  return Boolean(query?.isRefetchError && !query.isFetching);
+}
+
 /** Says that the data of query is old: because the app is offline, or because a refresh failed. */
 export function ConnectionBanner({ query }: { query?: BannerQuery }) {
   const { t } = useTranslation();
@@ -37,7 +45,7 @@ export function ConnectionBanner({ query }: { query?: BannerQuery }) {
       </Row>
     );
   }
-  if (query?.isRefetchError && !query.isFetching) {
+  if (query && hasRefreshFailed(query)) {
     return (
       <Touchable onPress={() => query.refetch()}>
         <Row style={[styles.banner, styles.button]}>

@@ -11,6 +11,7 @@ import {
   createQueryClient,
   shouldPersistQuery,
 } from '../api/queryClient';
+import { serializeCache } from '../api/serializeCache';
 import { i18n } from '../i18n';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
@@ -48,6 +49,7 @@ function SessionCache({ children }: { children: ReactNode }) {
     persister: createAsyncStoragePersister({
       storage: token ? accountStorage : null,
       key: 'queries',
+      serialize: cache => serializeCache(cache, queryClient),
     }),
     maxAge: CACHE_MAX_AGE_MS,
     buster: services.appVersion,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApplications } from '../api/applications';
 import { useInvites } from '../api/invites';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
+import { JobsScreen } from '../screens/jobs/feed/JobsScreen';
 import { createTabOptions, renderTabBar } from './TabBar';
 import type { SeekerTabParams } from './types';
 
@@ -16,6 +17,15 @@ export function SeekerTabs() {
   useApplications();
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Jobs"
+        component={JobsScreen}
+        options={createTabOptions(
+          t('common:tab.jobs'),
+          'briefcase-outline',
+          'briefcase',
+        )}
+      />
       <Tabs.Screen
         name="Applications"
         component={ApplicationsScreen}

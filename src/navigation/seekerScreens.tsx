@@ -1,3 +1,5 @@
+import { JobDetailScreen } from '../screens/jobs/detail/JobDetailScreen';
+import { JobSearchScreen } from '../screens/jobs/feed/JobSearchScreen';
 import { RootStack } from './RootStack';
 import { SeekerTabs } from './SeekerTabs';
 
@@ -5,6 +7,12 @@ export function renderSeekerScreens() {
   return (
     <>
       <RootStack.Screen name="SeekerTabs" component={SeekerTabs} />
+      <RootStack.Screen
+        name="JobSearch"
+        component={JobSearchScreen}
+        options={{ animation: 'fade' }}
+      />
+      <RootStack.Screen name="JobDetail" component={JobDetailScreen} />
     </>
   );
 }

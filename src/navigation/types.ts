@@ -24,6 +24,7 @@ export type RootStackParams = {
 
   SeekerOnboarding: undefined;
   SeekerTabs: NavigatorScreenParams<SeekerTabParams> | undefined;
+  JobSearch: undefined;
   JobDetail: { jobId: string };
   EditHome: undefined;
   EditTravel: undefined;

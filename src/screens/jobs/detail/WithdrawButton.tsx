@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useWithdrawApplication } from '../../../api/applications';
+import type { Application } from '../../../api/schema';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { WriteButton } from '../../../components/WriteButton';
+import { useToast } from '../../../context/ToastContext';
+
+/** Shows only while the server allows the withdrawal. The dialog outlives the button, to close and to show a refusal. */
+export function WithdrawButton({ application }: { application: Application }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const withdrawal = useWithdrawApplication(application.id);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function withdrawApplication() {
+    withdrawal.mutate(undefined, {
+      onSuccess() {
+        setIsDialogVisible(false);
+        toast.showSuccess(t('applications:withdraw.done'));
+      },
+    });
+  }
+
+  return (
+    <>
+      {application.allowed_stages.includes('withdrawn') && (
+        <WriteButton
+          variant="neutral"
+          label={t('applications:withdraw.action')}
+          onPress={() => setIsDialogVisible(true)}
+          style={styles.button}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        icon="undo-variant"
+        title={t('applications:withdraw.title')}
+        message={t('applications:withdraw.body')}
+        confirmLabel={t('applications:withdraw.confirm')}
+        cancelLabel={t('applications:withdraw.cancel')}
+        mutation={withdrawal}
+        onConfirm={withdrawApplication}
+        onClose={() => setIsDialogVisible(false)}
+        onHidden={withdrawal.reset}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
