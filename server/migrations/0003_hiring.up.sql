@@ -15,8 +15,10 @@ CREATE TABLE companies (
     office_label text NOT NULL,
     status company_status NOT NULL DEFAULT 'pending',
     return_reason text,
+    reinstated_status company_status NOT NULL DEFAULT 'pending', -- The status after a suspension ends.
     created_at timestamptz NOT NULL
 );
+CREATE INDEX companies_logo ON companies (logo_id) WHERE logo_id IS NOT NULL;
 
 CREATE TABLE recruiters (
     user_id uuid PRIMARY KEY REFERENCES users,
@@ -65,6 +67,43 @@ CREATE TABLE applications (
     UNIQUE (job_id, seeker_id)
 );
 CREATE INDEX applications_seeker ON applications (seeker_id, updated_at DESC, id DESC);
+CREATE INDEX applications_by_match ON applications (job_id, stage, (-match_pct), cell_distance_tenths_km, id);
+CREATE INDEX applications_by_distance ON applications (job_id, stage, cell_distance_tenths_km, (-match_pct), id);
+
+-- Triggers keep these counts, so that reading them costs the same for any number of applicants.
+-- Applications are never deleted.
+CREATE TABLE stage_counts (
+    job_id uuid NOT NULL REFERENCES jobs,
+    stage stage NOT NULL,
+    application_count integer NOT NULL,
+    PRIMARY KEY (job_id, stage)
+);
+
+CREATE FUNCTION count_inserted_applications() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO stage_counts
+    SELECT job_id, stage, count(*) FROM new_rows GROUP BY job_id, stage ORDER BY job_id, stage
+    ON CONFLICT (job_id, stage) DO UPDATE
+    SET application_count = stage_counts.application_count + excluded.application_count;
+    RETURN NULL;
+END $$;
+
+-- ORDER BY fixes the lock order, so that parallel stage changes cannot deadlock.
+CREATE FUNCTION count_updated_applications() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO stage_counts
+    SELECT job_id, stage, sum(delta)
+    FROM (SELECT job_id, stage, 1 AS delta FROM new_rows UNION ALL SELECT job_id, stage, -1 FROM old_rows) changes
+    GROUP BY job_id, stage HAVING sum(delta) <> 0 ORDER BY job_id, stage
+    ON CONFLICT (job_id, stage) DO UPDATE
+    SET application_count = stage_counts.application_count + excluded.application_count;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER count_inserted AFTER INSERT ON applications REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION count_inserted_applications();
+CREATE TRIGGER count_updated AFTER UPDATE ON applications REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION count_updated_applications();
 
 CREATE TABLE application_events (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

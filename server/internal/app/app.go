@@ -9,13 +9,17 @@ import (
 
 	"github.com/redis/go-redis/v9"
 
+	"aaspaas/internal/application"
 	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
+	"aaspaas/internal/company"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
 	"aaspaas/internal/datakey"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/httpapi"
+	"aaspaas/internal/invite"
+	"aaspaas/internal/job"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
@@ -75,13 +79,17 @@ func (a *App) wire(_ context.Context, adapters Adapters) error {
 	}
 	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
 	a.Services = &httpapi.Server{
-		Config:    a.Config,
-		Limiter:   ratelimit.New(a.Redis, a.Config.RedisNamespace),
-		Auth:      &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
-		Gazetteer: places,
-		Profiles:  &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
-		Referrals: referrals,
-		Wallets:   &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
+		Config:       a.Config,
+		Limiter:      ratelimit.New(a.Redis, a.Config.RedisNamespace),
+		Auth:         &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+		Gazetteer:    places,
+		Profiles:     &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
+		Companies:    &company.Service{DB: db, Clock: appClock},
+		Jobs:         &job.Service{DB: db, Clock: appClock, Gazetteer: places},
+		Applications: &application.Service{DB: db, Clock: appClock},
+		Invites:      &invite.Service{DB: db, Clock: appClock},
+		Referrals:    referrals,
+		Wallets:      &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
 	}
 	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())

@@ -10,9 +10,13 @@ import (
 
 	"aaspaas/internal/api"
 	"aaspaas/internal/apperr"
+	"aaspaas/internal/application"
 	"aaspaas/internal/auth"
+	"aaspaas/internal/company"
 	"aaspaas/internal/config"
 	"aaspaas/internal/gazetteer"
+	"aaspaas/internal/invite"
+	"aaspaas/internal/job"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
@@ -23,13 +27,17 @@ import (
 type Server struct {
 	api.StrictServerInterface
 
-	Config    config.Config
-	Limiter   *ratelimit.Limiter
-	Auth      *auth.Service
-	Gazetteer *gazetteer.Gazetteer
-	Profiles  *profile.Service
-	Referrals *referral.Service
-	Wallets   *wallet.Service
+	Config       config.Config
+	Limiter      *ratelimit.Limiter
+	Auth         *auth.Service
+	Gazetteer    *gazetteer.Gazetteer
+	Profiles     *profile.Service
+	Companies    *company.Service
+	Jobs         *job.Service
+	Applications *application.Service
+	Invites      *invite.Service
+	Referrals    *referral.Service
+	Wallets      *wallet.Service
 }
 
 // NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.
