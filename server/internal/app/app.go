@@ -23,6 +23,7 @@ import (
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
 	"aaspaas/internal/worker"
 )
@@ -64,10 +65,14 @@ func New(ctx context.Context, settings config.Config, adapters Adapters) (*App, 
 // Close releases the connections.
 func (a *App) Close() error {
 	a.DB.Pool.Close()
-	return a.Redis.Close()
+	err := a.Redis.Close()
+	if a.Services != nil {
+		err = errors.Join(err, a.Services.Tiles.Close())
+	}
+	return err
 }
 
-func (a *App) wire(_ context.Context, adapters Adapters) error {
+func (a *App) wire(ctx context.Context, adapters Adapters) error {
 	db, appClock := a.DB, adapters.Clock
 	places, err := gazetteer.Load()
 	if err != nil {
@@ -77,12 +82,17 @@ func (a *App) wire(_ context.Context, adapters Adapters) error {
 	if err != nil {
 		return fmt.Errorf("derive keys from DATA_KEY: %w", err)
 	}
+	tiles, err := tile.NewService(ctx, places, a.Config.MbtilesPath)
+	if err != nil {
+		return err
+	}
 	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
 	a.Services = &httpapi.Server{
 		Config:       a.Config,
 		Limiter:      ratelimit.New(a.Redis, a.Config.RedisNamespace),
 		Auth:         &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
 		Gazetteer:    places,
+		Tiles:        tiles,
 		Profiles:     &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
 		Companies:    &company.Service{DB: db, Clock: appClock},
 		Jobs:         &job.Service{DB: db, Clock: appClock, Gazetteer: places},

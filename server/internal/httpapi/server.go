@@ -20,6 +20,7 @@ import (
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
 )
 
@@ -31,6 +32,7 @@ type Server struct {
 	Limiter      *ratelimit.Limiter
 	Auth         *auth.Service
 	Gazetteer    *gazetteer.Gazetteer
+	Tiles        *tile.Service
 	Profiles     *profile.Service
 	Companies    *company.Service
 	Jobs         *job.Service
