@@ -68,10 +68,3 @@ export function useSetProfilePhoto() {
     onSuccess: profile => queryClient.setQueryData(profileKey, profile),
   });
 }
-
-export function useResendEmailConfirmation() {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => api.POST('/account/email-confirmation'),
-  });
-}

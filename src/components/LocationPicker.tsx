@@ -10,6 +10,8 @@ import { Button } from './Button';
 import { Card } from './Card';
 import type { FieldProps } from './Field';
 import { Icon } from './Icon';
+import type { PinKind } from './map/markers';
+import { PinMap } from './map/PinMap';
 import { Notice } from './Notice';
 import { PlaceResults } from './PlaceResults';
 import { Column, Row } from './Stack';
@@ -26,8 +28,7 @@ export type { PickedLocation };
 interface LocationPickerProps extends Partial<FieldProps> {
   value?: PickedLocation;
   onChange(location: PickedLocation): void;
-  /** Selects the marker. */
-  kind?: 'home' | 'workplace';
+  kind?: PinKind;
 }
 
 /** Picks a location by address search or GPS, and then refines it with a movable pin. */
@@ -79,6 +80,12 @@ export function LocationPicker({
           <StatusNotice status={picker.status} />
           {value && (
             <Card style={styles.mapCard}>
+              <PinMap
+                position={value}
+                kind={kind}
+                onChange={picker.movePin}
+                style={styles.map}
+              />
               <Row gap="md" style={styles.caption}>
                 <Icon name="map-marker-check" color="link" />
                 <Column isFlexible>
@@ -126,5 +133,6 @@ function StatusNotice({ status }: { status: LocationStatus }) {
 
 const styles = StyleSheet.create({
   mapCard: { gap: 0, padding: 0, overflow: 'hidden' },
+  map: { borderRadius: 0 },
   caption: { padding: spacing.md },
 });

@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '../api/limits';
 import { formatNumber, formatRupees } from '../utils/format';
 import { parseRupees } from '../utils/parseRupees';
-import { Chip } from './Chip';
 import type { FieldProps } from './Field';
-import { Column, Row } from './Stack';
+import { PresetChips } from './PresetChips';
+import { Column } from './Stack';
 import { TextField } from './TextField';
 
 interface MoneyFieldProps<Values extends FieldValues> extends Omit<
@@ -64,17 +64,12 @@ export function MoneyField<Values extends FieldValues>({
         error={fieldState.error?.message}
       />
       {presets && (
-        <Row role="radiogroup" isWrapping>
-          {presets.map(preset => (
-            <Chip
-              key={preset}
-              role="radio"
-              label={formatRupees(preset)}
-              isSelected={preset === amount}
-              onPress={() => field.onChange(formatNumber(preset))}
-            />
-          ))}
-        </Row>
+        <PresetChips
+          presets={presets}
+          value={amount}
+          formatValue={formatRupees}
+          onSelect={preset => field.onChange(formatNumber(preset))}
+        />
       )}
     </Column>
   );

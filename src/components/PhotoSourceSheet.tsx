@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
@@ -7,6 +6,7 @@ import type { ImageFile, ImageSource } from '../services/types';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Column } from './Stack';
+import { useAfterHidden } from './useAfterHidden';
 
 interface PhotoSourceSheetProps {
   isVisible: boolean;
@@ -26,19 +26,9 @@ export function PhotoSourceSheet({
   const { t } = useTranslation();
   const { imagePicker } = useServices();
   const toast = useToast();
-  const pendingSource = useRef<ImageSource>(undefined);
+  const { closeThen, onHidden } = useAfterHidden(sheetProps.onClose);
 
-  function selectSource(source: ImageSource) {
-    pendingSource.current = source;
-    sheetProps.onClose();
-  }
-
-  async function openPendingSource() {
-    const source = pendingSource.current;
-    pendingSource.current = undefined;
-    if (!source) {
-      return;
-    }
+  async function pickImage(source: ImageSource) {
     const result = await imagePicker.pickImage(source);
     if (result.outcome === 'picked') {
       onPick(result.file);
@@ -48,27 +38,24 @@ export function PhotoSourceSheet({
   }
 
   return (
-    <Sheet {...sheetProps} onHidden={openPendingSource}>
+    <Sheet {...sheetProps} onHidden={onHidden}>
       <Column>
         <ListRow
           icon="camera-outline"
           title={t('pickers:photo.camera.title')}
-          onPress={() => selectSource('camera')}
+          onPress={() => closeThen(() => pickImage('camera'))}
         />
         <ListRow
           icon="image-outline"
           title={t('pickers:photo.gallery.title')}
-          onPress={() => selectSource('gallery')}
+          onPress={() => closeThen(() => pickImage('gallery'))}
         />
         {onRemove && (
           <ListRow
             icon="trash-can-outline"
             tone="error"
             title={t('pickers:photo.remove')}
-            onPress={() => {
-              sheetProps.onClose();
-              onRemove();
-            }}
+            onPress={() => closeThen(onRemove)}
           />
         )}
       </Column>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
 import { limits } from '../api/limits';
@@ -16,6 +17,7 @@ interface SkillPickerProps extends FieldProps {
   /** Skill labels, as the API takes and returns them. */
   value: string[];
   onChange(skills: string[]): void;
+  ref?: Ref<TextInput>;
 }
 
 function containsSkill(skills: string[], name: string): boolean {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createStylesHook, radius, sizes, spacing } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
+import { PresetChips } from './PresetChips';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -12,6 +13,8 @@ interface StepperProps extends FieldProps {
   /** An entry of `limits`. */
   range: { minimum: number; maximum: number };
   step?: number;
+  /** Values that one tap selects. */
+  presets?: readonly number[];
   formatValue?(value: number): string;
 }
 
@@ -21,6 +24,7 @@ export function Stepper({
   onChange,
   range,
   step = 1,
+  presets,
   formatValue = String,
   ...fieldProps
 }: StepperProps) {
@@ -53,6 +57,14 @@ export function Stepper({
           onPress={() => onChange(Math.min(range.maximum, value + step))}
         />
       </Row>
+      {presets && (
+        <PresetChips
+          presets={presets}
+          value={value}
+          formatValue={formatValue}
+          onSelect={onChange}
+        />
+      )}
     </Field>
   );
 }

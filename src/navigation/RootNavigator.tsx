@@ -12,10 +12,13 @@ import { CodeScreen } from '../screens/auth/CodeScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { SeekerOnboardingScreen } from '../screens/onboarding/SeekerOnboardingScreen';
 import { useTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
+import { renderProfileScreens } from './profileScreens';
 import { RootStack } from './RootStack';
 import { renderSeekerScreens } from './seekerScreens';
+import { renderWalletScreens } from './walletScreens';
 import { renderArticleScreen, renderSettingsScreens } from './settingsScreens';
 
 const screenOptions = { headerShown: false };
@@ -68,7 +71,18 @@ function AccountStack() {
 function renderAccountScreens(user: User) {
   switch (user.role) {
     case 'seeker':
-      return renderSeekerScreens();
+      return user.is_onboarded ? (
+        <>
+          {renderSeekerScreens()}
+          {renderProfileScreens()}
+          {renderWalletScreens()}
+        </>
+      ) : (
+        <RootStack.Screen
+          name="SeekerOnboarding"
+          component={SeekerOnboardingScreen}
+        />
+      );
     default:
       return (
         <RootStack.Screen name="RoleChoice" component={RoleChoiceScreen} />

@@ -5,6 +5,8 @@ import { useApplications } from '../api/applications';
 import { useInvites } from '../api/invites';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { JobsScreen } from '../screens/jobs/feed/JobsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ReferScreen } from '../screens/wallet/ReferScreen';
 import { createTabOptions, renderTabBar } from './TabBar';
 import type { SeekerTabParams } from './types';
 
@@ -37,6 +39,24 @@ export function SeekerTabs() {
           ),
           tabBarBadge: inviteCount,
         }}
+      />
+      <Tabs.Screen
+        name="Refer"
+        component={ReferScreen}
+        options={createTabOptions(
+          t('common:tab.refer'),
+          'gift-outline',
+          'gift',
+        )}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions(
+          t('common:tab.profile'),
+          'account-outline',
+          'account',
+        )}
       />
     </Tabs.Navigator>
   );

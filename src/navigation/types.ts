@@ -28,6 +28,12 @@ export type RootStackParams = {
   JobDetail: { jobId: string };
   EditHome: undefined;
   EditTravel: undefined;
+  EditSkills: undefined;
+  EditExperience: undefined;
+  EditSalary: undefined;
+  EditContact: undefined;
+  WalletHistory: undefined;
+  PayoutSetup: undefined;
   PayoutDetail: { payoutId: string };
 
   EmployerOnboarding: undefined;

@@ -1,0 +1,60 @@
+import { type ComponentType, useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScrollContent } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useSession } from '../../context/SessionContext';
+import { TravelFields } from '../profile/form/TravelFields';
+import { HomeStep } from './HomeStep';
+import { loadDraft, type OnboardingDraft, type Step } from './onboardingDraft';
+import { OnboardingFooter } from './OnboardingFooter';
+import { OnboardingHeader } from './OnboardingHeader';
+import { useOnboarding } from './useOnboarding';
+import { WorkStep } from './WorkStep';
+
+const stepComponents: Record<Step, ComponentType> = {
+  work: WorkStep,
+  home: HomeStep,
+  travel: TravelFields,
+};
+
+export function SeekerOnboardingScreen() {
+  const { accountStorage } = useSession();
+  const [draft, setDraft] = useState<OnboardingDraft>();
+  useEffect(() => {
+    loadDraft(accountStorage).then(setDraft);
+  }, [accountStorage]);
+  return draft ? <Onboarding draft={draft} /> : null;
+}
+
+function Onboarding({ draft }: { draft: OnboardingDraft }) {
+  const { t } = useTranslation();
+  const { form, step, submitStep, goBack, skipHome } = useOnboarding(draft);
+  const StepComponent = stepComponents[step];
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<OnboardingHeader step={step} onBack={goBack} />}
+        footer={
+          <OnboardingFooter
+            step={step}
+            onSubmit={submitStep}
+            onSkipHome={skipHome}
+          />
+        }
+      >
+        <ScrollContent key={step} isForm>
+          <Column>
+            <Text role="heading" variant="title">
+              {t(`onboarding:${step}.title`)}
+            </Text>
+            <Text color="textSecondary">{t(`onboarding:${step}.body`)}</Text>
+          </Column>
+          <StepComponent />
+        </ScrollContent>
+      </Screen>
+    </FormProvider>
+  );
+}

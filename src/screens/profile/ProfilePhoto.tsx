@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useIsOnline } from '../../api/connection';
+import { useSetProfilePhoto } from '../../api/profile';
+import type { Profile } from '../../api/schema';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
+import { Touchable } from '../../components/Touchable';
+import { useToast } from '../../context/ToastContext';
+import type { ImageFile } from '../../services/types';
+import { createStylesHook, radius, shadows, useTheme } from '../../theme';
+
+const PHOTO_SIZE = 72;
+
+/** The seeker's avatar, as a button that changes or removes the photo. */
+export function ProfilePhoto({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const setPhoto = useSetProfilePhoto();
+  const title = t(
+    profile.photo_url ? 'profile:photo.change' : 'profile:photo.add',
+  );
+
+  function openSheet() {
+    if (isOnline) {
+      setIsChoosing(true);
+    } else {
+      toast.showError(t('common:offline.writeDisabled'));
+    }
+  }
+
+  function savePhoto(file: ImageFile | null) {
+    setPhoto.mutate(file, {
+      onSuccess: () =>
+        toast.showSuccess(
+          t(file ? 'profile:photo.saved' : 'profile:photo.removed'),
+        ),
+      onError: toast.showError,
+    });
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={title}
+        aria-busy={setPhoto.isPending}
+        disabled={setPhoto.isPending}
+        onPress={openSheet}
+        style={styles.frame}
+      >
+        <Avatar
+          name={profile.name}
+          imagePath={profile.photo_url}
+          size={PHOTO_SIZE}
+        />
+        <View style={styles.badge}>
+          {setPhoto.isPending ? (
+            <ActivityIndicator color={colors.link} />
+          ) : (
+            <Icon name="camera" size={16} />
+          )}
+        </View>
+      </Touchable>
+      <PhotoSourceSheet
+        isVisible={isChoosing}
+        title={title}
+        onClose={() => setIsChoosing(false)}
+        onPick={savePhoto}
+        onRemove={profile.photo_url ? () => savePhoto(null) : undefined}
+      />
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+  },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { usePayouts } from '../../api/payouts';
+import { useReferrals } from '../../api/referrals';
+import { useWallet } from '../../api/wallet';
+import { Button } from '../../components/Button';
+import { QueryView } from '../../components/QueryView';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useRefreshControl } from '../../components/useRefreshControl';
+import { BalanceCard } from './BalanceCard';
+import { InviteCard } from './InviteCard';
+import { PayoutCard } from './PayoutCard';
+import { ReferralList } from './ReferralList';
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock height={160} />
+    <SkeletonBlock height={128} />
+    <SkeletonBlock width="40%" height={22} />
+    <SkeletonBlock height={180} />
+  </Skeleton>
+);
+
+export function ReferScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const walletQuery = useWallet();
+  const referrals = useReferrals();
+  const payouts = usePayouts();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([
+      walletQuery.refetch(),
+      referrals.refetch(),
+      payouts.refetch(),
+    ]),
+  );
+  const unsettledPayouts = payouts.data?.pages[0].items.filter(
+    ({ status }) => status === 'requested' || status === 'processing',
+  );
+
+  const historyButton = (
+    <Button
+      variant="text"
+      icon="history"
+      label={t('wallet:history.open')}
+      onPress={() => navigation.navigate('WalletHistory')}
+    />
+  );
+  return (
+    <Screen
+      header={<TabHeader title={t('wallet:title')} action={historyButton} />}
+      query={walletQuery}
+    >
+      <QueryView query={walletQuery} skeleton={skeleton}>
+        {wallet => (
+          <ScrollContent refreshControl={refreshControl}>
+            <BalanceCard wallet={wallet} />
+            {unsettledPayouts?.map(payout => (
+              <PayoutCard key={payout.id} payout={payout} />
+            ))}
+            <InviteCard wallet={wallet} />
+            <ReferralList query={referrals} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

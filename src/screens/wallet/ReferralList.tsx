@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { useReferrals } from '../../api/referrals';
+import type { Referral } from '../../api/schema';
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/Field';
+import { getErrorMessage } from '../../api/errors';
+import { ListRow, ListSection } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { ReferralRow } from './ReferralRow';
+import { ReferralSheet } from './ReferralSheet';
+
+export function ReferralList({
+  query,
+}: {
+  query: ReturnType<typeof useReferrals>;
+}) {
+  const { t } = useTranslation();
+  const [selectedReferral, setSelectedReferral] = useState<Referral>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openReferral(referral: Referral) {
+    setSelectedReferral(referral);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="section">
+        {t('wallet:referral.title')}
+      </Text>
+      <QueryView query={query} skeleton={<SkeletonBlock height={128} />}>
+        {({ pages }) =>
+          pages[0].items.length === 0 ? (
+            <HowItWorks />
+          ) : (
+            <ListSection>
+              {pages
+                .flatMap(page => page.items)
+                .map(referral => (
+                  <ReferralRow
+                    key={referral.id}
+                    referral={referral}
+                    onPress={() => openReferral(referral)}
+                  />
+                ))}
+            </ListSection>
+          )
+        }
+      </QueryView>
+      {query.isFetchNextPageError && (
+        <ErrorMessage message={getErrorMessage(query.error)} />
+      )}
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('wallet:referral.showMore')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      {selectedReferral && (
+        <ReferralSheet
+          key={selectedReferral.id}
+          referral={selectedReferral}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function HowItWorks() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text color="textSecondary">{t('wallet:referral.empty')}</Text>
+      <ListSection>
+        <ListRow icon="share-variant-outline" title={t('wallet:how.share')} />
+        <ListRow icon="account-check-outline" title={t('wallet:how.apply')} />
+        <ListRow icon="wallet-plus-outline" title={t('wallet:how.earn')} />
+      </ListSection>
+    </>
+  );
+}
