@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
 	"aaspaas/internal/datakey"
+	"aaspaas/internal/feed"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/httpapi"
 	"aaspaas/internal/invite"
@@ -23,6 +24,8 @@ import (
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/search"
+	"aaspaas/internal/talent"
 	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
 	"aaspaas/internal/worker"
@@ -86,6 +89,10 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 	if err != nil {
 		return err
 	}
+	index, err := search.Load(ctx, db.Pool, appClock, []byte(a.Config.TokenKey))
+	if err != nil {
+		return err
+	}
 	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
 	a.Services = &httpapi.Server{
 		Config:       a.Config,
@@ -94,6 +101,8 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		Gazetteer:    places,
 		Tiles:        tiles,
 		Profiles:     &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
+		Feed:         &feed.Service{DB: db, Clock: appClock, Index: index, PublicURL: a.Config.PublicURL},
+		Talent:       &talent.Service{DB: db, Index: index},
 		Companies:    &company.Service{DB: db, Clock: appClock},
 		Jobs:         &job.Service{DB: db, Clock: appClock, Gazetteer: places},
 		Applications: &application.Service{DB: db, Clock: appClock},

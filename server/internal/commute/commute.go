@@ -58,6 +58,15 @@ func EstimateTrip(mode Mode, distance geo.Distance) Trip {
 	return trip
 }
 
+// EstimateByRadius returns EstimateTrip for each whole radius from 1 km to the largest.
+func EstimateByRadius(mode Mode) []Trip {
+	trips := make([]Trip, geo.MaxRadiusKm)
+	for index := range trips {
+		trips[index] = EstimateTrip(mode, geo.RoundKm(float64(index+1)))
+	}
+	return trips
+}
+
 func estimateByMode(mode Mode, distance geo.Distance) Trip {
 	modeParameters := parametersByMode[mode]
 	roadMetres := int(distance) * modeParameters.detourPct // A Distance counts units of 100 m.

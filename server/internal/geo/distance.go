@@ -11,6 +11,9 @@ func (d Distance) Km() float64 { return float64(d) / 10 }
 // IsWithin reports whether the rounded distance is at most radiusKm, so 10.04 km is within 10.
 func (d Distance) IsWithin(radiusKm int) bool { return int(d) <= radiusKm*10 }
 
+// LeastRadiusKm returns the least positive radius that the distance is within.
+func (d Distance) LeastRadiusKm() int { return max(1, (int(d)+9)/10) }
+
 // Vector is a position as a unit vector from the centre of the Earth.
 // Comparing two vectors needs no trigonometry, which suits a scan over many positions.
 type Vector struct {
@@ -43,3 +46,20 @@ func MeasureKm(from, to Point) float64 { return ChordToKm(from.Vector().SquaredC
 
 // MeasureDistance returns the rounded haversine distance between two points.
 func MeasureDistance(from, to Point) Distance { return RoundKm(MeasureKm(from, to)) }
+
+// FindChordLimit returns the least squared chord whose rounded distance is beyond radiusKm.
+// It bisects the distance formula, so comparing with the limit always agrees with Distance.IsWithin.
+func FindChordLimit(radiusKm int) float64 {
+	inside, outside := 0.0, 4.0
+	for math.Nextafter(inside, outside) < outside {
+		if middle := (inside + outside) / 2; ChordToDistance(middle).IsWithin(radiusKm) {
+			inside = middle
+		} else {
+			outside = middle
+		}
+	}
+	return outside
+}
+
+// ChordToDistance converts a squared chord to the rounded distance.
+func ChordToDistance(squaredChord float64) Distance { return RoundKm(ChordToKm(squaredChord)) }

@@ -14,12 +14,14 @@ import (
 	"aaspaas/internal/auth"
 	"aaspaas/internal/company"
 	"aaspaas/internal/config"
+	"aaspaas/internal/feed"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/invite"
 	"aaspaas/internal/job"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/talent"
 	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
 )
@@ -34,6 +36,8 @@ type Server struct {
 	Gazetteer    *gazetteer.Gazetteer
 	Tiles        *tile.Service
 	Profiles     *profile.Service
+	Feed         *feed.Service
+	Talent       *talent.Service
 	Companies    *company.Service
 	Jobs         *job.Service
 	Applications *application.Service

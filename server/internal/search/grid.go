@@ -1,0 +1,166 @@
+package search
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"aaspaas/internal/geo"
+)
+
+const (
+	cellDegrees = 0.02
+	// cellRadiusKm exceeds half the diagonal of a cell at the equator, where cells are widest.
+	cellRadiusKm = 1.6
+	// maxTermCount is what entry.termCount can hold. A valid job has at most half as many terms.
+	maxTermCount = math.MaxUint8
+)
+
+// entry is what a scan reads of each job or seeker in range.
+// It holds no pointer, so the garbage collector skips the bulk of the index.
+type entry struct {
+	vector         geo.Vector
+	skillSignature signature
+	termOffset     uint32
+	// salary is salary_max for a job and expected_salary for a seeker.
+	salary       int32
+	companyIndex int32
+	// experienceYears is min_experience for a job.
+	experienceYears uint8
+	jobTypeBit      uint8
+	skillCount      uint8
+	termCount       uint8
+}
+
+// identity is what a scan reads only of some entries.
+type identity struct {
+	id                uuid.UUID
+	point             geo.Point
+	publishedAtMicros int64
+}
+
+type cell struct {
+	centre geo.Vector
+	// entries and identities are parallel.
+	entries    []entry
+	identities []identity
+	// terms holds, for each entry, its skills and then the words of its title.
+	terms           []termID
+	unusedTermCount int
+}
+
+type cellKey struct {
+	row, column int16
+}
+
+type location struct {
+	key   cellKey
+	index int32
+}
+
+// grid groups entries into square cells of cellDegrees.
+type grid struct {
+	cells     map[cellKey]*cell
+	locations map[uuid.UUID]location
+}
+
+func newGrid() grid { return grid{cells: map[cellKey]*cell{}, locations: map[uuid.UUID]location{}} }
+
+func getCellKey(lat, lng float64) cellKey {
+	return cellKey{row: int16(math.Floor(lat / cellDegrees)), column: int16(math.Floor(lng / cellDegrees))}
+}
+
+func (k cellKey) centre() geo.Point {
+	return geo.Point{Lat: (float64(k.row) + 0.5) * cellDegrees, Lng: (float64(k.column) + 0.5) * cellDegrees}
+}
+
+// add inserts an id that the grid does not hold. The first skillCount of terms are its skills.
+func (g *grid) add(who identity, row entry, terms []termID, skillCount int) {
+	key := getCellKey(who.point.Lat, who.point.Lng)
+	target := g.cells[key]
+	if target == nil {
+		target = &cell{centre: key.centre().Vector()}
+		g.cells[key] = target
+	}
+	terms = terms[:min(len(terms), maxTermCount)]
+	skills := terms[:min(len(terms), skillCount)]
+	row.vector, row.skillSignature = who.point.Vector(), computeSignature(skills)
+	row.termOffset, row.termCount, row.skillCount = uint32(len(target.terms)), uint8(len(terms)), uint8(len(skills))
+
+	g.locations[who.id] = location{key: key, index: int32(len(target.entries))}
+	target.entries = append(target.entries, row)
+	target.identities = append(target.identities, who)
+	target.terms = append(target.terms, terms...)
+}
+
+// remove deletes id, if the grid holds it, by moving the last entry of its cell into its slot.
+func (g *grid) remove(id uuid.UUID) {
+	slot, found := g.locations[id]
+	if !found {
+		return
+	}
+	target := g.cells[slot.key]
+	last := len(target.entries) - 1
+	target.unusedTermCount += int(target.entries[slot.index].termCount)
+	target.entries[slot.index], target.identities[slot.index] = target.entries[last], target.identities[last]
+	g.locations[target.identities[last].id] = slot
+	delete(g.locations, id)
+	target.entries, target.identities = target.entries[:last], target.identities[:last]
+
+	if last == 0 {
+		delete(g.cells, slot.key)
+	} else if target.unusedTermCount > len(target.terms)/2 {
+		target.compact()
+	}
+}
+
+func (g *grid) compact() {
+	for _, each := range g.cells {
+		each.compact()
+	}
+}
+
+// compact releases spare capacity and the terms of removed entries.
+func (c *cell) compact() {
+	terms := make([]termID, 0, len(c.terms)-c.unusedTermCount)
+	for index := range c.entries {
+		row := &c.entries[index]
+		offset := uint32(len(terms))
+		terms = append(terms, c.getTerms(row)...)
+		row.termOffset = offset
+	}
+	c.entries, c.identities, c.terms, c.unusedTermCount = slices.Clone(c.entries), slices.Clone(c.identities), terms, 0
+}
+
+func (c *cell) getTerms(row *entry) []termID { return c.terms[row.termOffset:][:row.termCount] }
+
+func (c *cell) getSkills(row *entry) []termID { return c.terms[row.termOffset:][:row.skillCount] }
+
+// nearCell is a cell with a lower bound on the distance of its entries.
+type nearCell struct {
+	*cell
+	minDistance geo.Distance
+}
+
+// listCells returns the cells that may hold entries in circle, nearest first.
+func (g *grid) listCells(circle geo.Circle) []nearCell {
+	bounds, centre := circle.Bounds(), circle.Centre.Vector()
+	first, last := getCellKey(bounds.South, bounds.West), getCellKey(bounds.North, bounds.East)
+	var cells []nearCell
+	for row := first.row; row <= last.row; row++ {
+		for column := first.column; column <= last.column; column++ {
+			found := g.cells[cellKey{row: row, column: column}]
+			if found == nil {
+				continue
+			}
+			minDistance := geo.RoundKm(max(0, geo.ChordToKm(centre.SquaredChord(found.centre))-cellRadiusKm))
+			if minDistance.IsWithin(circle.RadiusKm) {
+				cells = append(cells, nearCell{cell: found, minDistance: minDistance})
+			}
+		}
+	}
+	slices.SortFunc(cells, func(a, b nearCell) int { return cmp.Compare(a.minDistance, b.minDistance) })
+	return cells
+}

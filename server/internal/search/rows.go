@@ -1,0 +1,140 @@
+package search
+
+import (
+	"math"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+
+	"aaspaas/internal/geo"
+	"aaspaas/internal/ranking"
+	"aaspaas/internal/store"
+)
+
+// These statements bypass sqlc, whose queries would hold a million rows in memory at once.
+const (
+	tombstonesSQL = `SELECT id FROM search_tombstones WHERE ` + isChanged
+
+	// $3 lists the companies that have an expired rating. $4 is the start of the feedback window.
+	companiesSQL = `
+SELECT id, name, status = 'verified', rating_sum, rating_count, oldest_rated_at
+FROM companies, LATERAL (
+    SELECT coalesce(sum(rating), 0) AS rating_sum, count(*) AS rating_count, min(created_at) AS oldest_rated_at
+    FROM interview_feedback WHERE company_id = companies.id AND created_at > $4 AND voided_at IS NULL
+) AS feedback
+WHERE id = ANY(ARRAY(
+    SELECT id FROM companies WHERE ` + isChanged + `
+    UNION SELECT company_id FROM interview_feedback WHERE ` + isChanged + `
+) || $3::uuid[])`
+
+	jobsSQL = `
+SELECT id, status = 'open', company_id, lat, lng, job_type::text, min_experience, salary_max, published_at, title, skills
+FROM jobs WHERE ` + isChanged
+
+	seekersSQL = `
+SELECT user_id, discoverable, home_lat, home_lng, experience_years, expected_salary, skills
+FROM seeker_profiles WHERE ` + isChanged
+)
+
+func getWindowStart(now time.Time) time.Time { return now.Add(-ranking.FeedbackWindow) }
+
+// applyRows scans each row into targets, then calls apply under the write lock.
+func (c *content) applyRows(rows pgx.Rows, targets []any, apply func()) error {
+	_, err := pgx.ForEachRow(rows, targets, func() error {
+		c.mutex.Lock()
+		defer c.mutex.Unlock()
+		apply()
+		return nil
+	})
+	return err
+}
+
+func (c *content) applyTombstones(rows pgx.Rows) error {
+	var id pgtype.UUID
+	return c.applyRows(rows, []any{&id}, func() {
+		c.jobs.remove(id.Bytes)
+		c.seekers.remove(id.Bytes)
+	})
+}
+
+func (c *content) applyCompanies(rows pgx.Rows) error {
+	var (
+		id            pgtype.UUID
+		name          string
+		row           company
+		oldestRatedAt pgtype.Timestamptz
+	)
+	targets := []any{&id, &name, &row.isVerified, &row.feedback.RatingSum, &row.feedback.RatingCount, &oldestRatedAt}
+	return c.applyRows(rows, targets, func() {
+		row.name = c.vocabulary.internText(name)
+		expiry := never
+		if oldestRatedAt.Valid {
+			expiry = oldestRatedAt.Time.Add(ranking.FeedbackWindow).UnixMicro()
+		}
+		c.companies.put(id.Bytes, row, expiry)
+	})
+}
+
+func (c *content) applyJobs(rows pgx.Rows) error {
+	var (
+		id, companyID  pgtype.UUID
+		isOpen         bool
+		point          geo.Point
+		jobType, title string
+		row            entry
+		publishedAt    pgtype.Timestamptz
+		skills         []string
+		terms          []termID
+	)
+	targets := []any{&id, &isOpen, &companyID, &point.Lat, &point.Lng, &jobType, &row.experienceYears, &row.salary, &publishedAt, &title, &skills}
+	return c.applyRows(rows, targets, func() {
+		c.jobs.remove(id.Bytes)
+		if !isOpen {
+			return
+		}
+		row.companyIndex, row.jobTypeBit = c.companies.findOrAdd(companyID.Bytes), getJobTypeBit(store.JobType(jobType))
+		terms = c.vocabulary.appendSkills(terms[:0], skills)
+		skillCount := len(terms)
+		terms = c.vocabulary.appendWords(terms, title)
+		c.jobs.add(identity{id: id.Bytes, point: point, publishedAtMicros: publishedAt.Time.UnixMicro()}, row, terms, skillCount)
+	})
+}
+
+func (c *content) applySeekers(rows pgx.Rows) error {
+	var (
+		id             pgtype.UUID
+		isDiscoverable bool
+		lat, lng       pgtype.Float8
+		row            entry
+		skills         []string
+		terms          []termID
+	)
+	targets := []any{&id, &isDiscoverable, &lat, &lng, &row.experienceYears, &row.salary, &skills}
+	return c.applyRows(rows, targets, func() {
+		c.seekers.remove(id.Bytes)
+		if !isDiscoverable || !lat.Valid {
+			return
+		}
+		// The home itself never enters the index, so no query can reveal more than its cell.
+		point := geo.Point{Lat: lat.Float64, Lng: lng.Float64}.PrivacyCellCentre()
+		terms = c.vocabulary.appendSkills(terms[:0], skills)
+		c.seekers.add(identity{id: id.Bytes, point: point}, row, terms, len(terms))
+	})
+}
+
+const allJobTypeBits = math.MaxUint8
+
+func getJobTypeBit(jobType store.JobType) uint8 {
+	switch jobType {
+	case store.JobTypeFullTime:
+		return 1 << 0
+	case store.JobTypePartTime:
+		return 1 << 1
+	case store.JobTypeInternship:
+		return 1 << 2
+	case store.JobTypeContract:
+		return 1 << 3
+	}
+	return 0
+}

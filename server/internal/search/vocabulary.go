@@ -1,0 +1,104 @@
+package search
+
+import (
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"aaspaas/internal/skill"
+)
+
+// vocabulary numbers terms, and finds them by their tokens. It only grows until the next load.
+type vocabulary struct {
+	termCount   int
+	byText      map[string]termID
+	bySkillKey  map[string]termID
+	bySkillName map[string]termID
+
+	termsByToken    map[string][]termID
+	tokensByInitial map[rune][]string
+}
+
+func newVocabulary() vocabulary {
+	return vocabulary{
+		termCount:       1, // Zero is the name of a company that has not been read yet.
+		byText:          map[string]termID{},
+		bySkillKey:      map[string]termID{},
+		bySkillName:     map[string]termID{},
+		termsByToken:    map[string][]termID{},
+		tokensByInitial: map[rune][]string{},
+	}
+}
+
+func (v *vocabulary) addTerm(searchableText string) termID {
+	term := termID(v.termCount)
+	v.termCount++
+	tokens := splitTokens(searchableText)
+	slices.Sort(tokens)
+	for _, token := range slices.Compact(tokens) {
+		if v.termsByToken[token] == nil {
+			initial, _ := utf8.DecodeRuneInString(token)
+			v.tokensByInitial[initial] = append(v.tokensByInitial[initial], token)
+		}
+		v.termsByToken[token] = append(v.termsByToken[token], term)
+	}
+	return term
+}
+
+func (v *vocabulary) internText(text string) termID {
+	term, found := v.byText[text]
+	if !found {
+		text = strings.Clone(text) // A word would otherwise keep its whole title in memory.
+		term = v.addTerm(text)
+		v.byText[text] = term
+	}
+	return term
+}
+
+// internSkill gives one term to all stored names of a skill, searchable by its labels in every language.
+func (v *vocabulary) internSkill(name string) termID {
+	if term, found := v.bySkillName[name]; found {
+		return term
+	}
+	key := skill.Key(name)
+	term, found := v.bySkillKey[key]
+	if !found {
+		term = v.addTerm(strings.Join(skill.ListTerms(name), " "))
+		v.bySkillKey[key] = term
+	}
+	v.bySkillName[name] = term
+	return term
+}
+
+func (v *vocabulary) appendWords(terms []termID, title string) []termID {
+	for word := range strings.FieldsSeq(title) {
+		terms = append(terms, v.internText(word))
+	}
+	return terms
+}
+
+func (v *vocabulary) appendSkills(terms []termID, names []string) []termID {
+	for _, name := range names {
+		terms = append(terms, v.internSkill(name))
+	}
+	return terms
+}
+
+// skillFilter is the skills of a query.
+type skillFilter struct {
+	termSet
+	signature signature
+}
+
+// findSkills skips a skill that no entry has.
+func (v *vocabulary) findSkills(names []string) skillFilter {
+	var terms []termID
+	for _, name := range names {
+		if term, found := v.bySkillKey[skill.Key(name)]; found {
+			terms = append(terms, term)
+		}
+	}
+	filter := skillFilter{termSet: newTermSet(v.termCount), signature: computeSignature(terms)}
+	filter.add(terms...)
+	return filter
+}
