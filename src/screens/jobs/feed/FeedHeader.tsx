@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Profile } from '../../../api/schema';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { NotificationBell } from '../../../components/NotificationBell';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -71,6 +72,7 @@ export function FeedHeader({ profile, children }: FeedHeaderProps) {
           label={t('jobs:feed.savedJobs')}
           onPress={openSavedJobs}
         />
+        <NotificationBell />
       </Row>
       {children}
     </Column>

@@ -1,0 +1,211 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { buildJobCard, buildPage } from '../../../../test/builders/jobs';
+import {
+  buildHistogram,
+  buildProfile,
+} from '../../../../test/builders/profile';
+import { refuse } from '../../../../test/fakeApi';
+import { renderApp } from '../../../../test/render';
+import { createSeekerRoutes } from '../../../../test/seekerRoutes';
+
+const jobs = ['Cashier', 'Driver', 'Cook'].map(title =>
+  buildJobCard({ id: title, title }),
+);
+
+function renderFeed(routes = {}) {
+  return renderApp({ routes: { ...createSeekerRoutes(jobs), ...routes } });
+}
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function getLastFeedQuery(requests) {
+  const { query } = requests.findLast(({ route }) => route === 'GET /jobs');
+  return Object.fromEntries(query);
+}
+
+async function searchKeyword(keyword) {
+  await press('Search job, skill or company');
+  fireEvent.changeText(screen.getByLabelText('Job, skill or company'), keyword);
+  await press('Search');
+}
+
+/** Returns a histogram whose jobCount jobs all lie at nearestKm. */
+function buildDistantHistogram(nearestKm, jobCount) {
+  const histogram = buildHistogram();
+  const steps = histogram.steps.map(step => ({
+    ...step,
+    total_count: step.radius_km < nearestKm ? 0 : jobCount,
+  }));
+  return { ...histogram, steps, nearest_km: nearestKm };
+}
+
+test('a card shows the minutes beside the kilometres', async () => {
+  renderApp({ routes: createSeekerRoutes() });
+
+  expect(await screen.findByText('1.2 km')).toBeOnTheScreen();
+  expect(screen.getByText('about 10 min')).toBeOnTheScreen();
+});
+
+test('prompts for a home, and does not search, when the profile has none', async () => {
+  const { requests } = renderFeed({
+    'GET /profile': buildProfile({ home_lat: undefined, home_lng: undefined }),
+  });
+
+  expect(await screen.findByText('Set home location')).toBeOnTheScreen();
+  expect(requests.map(({ route }) => route)).not.toContain('GET /jobs');
+});
+
+test('requests the chosen sort', async () => {
+  const { requests } = renderFeed();
+
+  await press(/Best ranked/);
+  await press(/Nearest/, 'radio');
+
+  await waitFor(() => expect(getLastFeedQuery(requests).sort).toBe('nearest'));
+});
+
+describe('filters', () => {
+  test('requests the chosen job type and minimum salary', async () => {
+    const { requests } = renderFeed();
+
+    await press('Filters');
+    await press('Part-time', 'checkbox');
+    await press('₹15,000', 'radio');
+    await press('Show 30 jobs');
+
+    await waitFor(() =>
+      expect(getLastFeedQuery(requests)).toMatchObject({
+        type: 'part_time',
+        min_salary: '15000',
+      }),
+    );
+    expect(await screen.findByLabelText('Filters, 2 on')).toBeOnTheScreen();
+  });
+
+  test('keeps the sheet open with the refusal when the radius is not saved', async () => {
+    renderFeed({ 'PATCH /profile': refuse(429, 'Too many requests.') });
+    await press('Filters');
+
+    fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 5);
+    await press('Show 15 jobs');
+
+    expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
+    expect(screen.getByText('Show 15 jobs')).toBeOnTheScreen();
+  });
+});
+
+describe('keyword search', () => {
+  test('requests the trimmed keyword', async () => {
+    const { requests } = renderFeed();
+
+    await searchKeyword('  tally ');
+
+    await waitFor(() => expect(getLastFeedQuery(requests).q).toBe('tally'));
+  });
+
+  test('lists a repeated keyword once among the recent searches', async () => {
+    renderFeed();
+    for (const keyword of ['tally', 'Tally']) {
+      await searchKeyword(keyword);
+      await press('Clear search');
+    }
+
+    await press('Search job, skill or company');
+
+    expect(screen.getAllByRole('button', { name: /tally/i })).toHaveLength(1);
+  });
+});
+
+describe('empty feed', () => {
+  test('gives the count of the wider radius and the nearest distance', async () => {
+    renderFeed({
+      'GET /jobs': buildPage([]),
+      'GET /jobs/histogram': buildDistantHistogram(12.3, 14),
+    });
+
+    expect(
+      await screen.findByText(
+        'There are 14 jobs within 15 km. The nearest is 12.3 km away.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('also offers the radius that reaches a job beyond the next step', async () => {
+    renderFeed({
+      'GET /jobs': buildPage([]),
+      'GET /jobs/histogram': buildDistantHistogram(31.4, 2),
+    });
+
+    expect(await screen.findByText('Widen to 32 km')).toBeOnTheScreen();
+    expect(screen.getByText('Widen to 15 km')).toBeOnTheScreen();
+  });
+
+  test('widens to 50 km at most', async () => {
+    renderFeed({
+      'GET /profile': buildProfile({ radius_km: 48 }),
+      'GET /jobs': buildPage([]),
+    });
+
+    expect(await screen.findByText('Widen to 50 km')).toBeOnTheScreen();
+  });
+
+  test('offers only a change of home at 50 km', async () => {
+    renderFeed({
+      'GET /profile': buildProfile({ radius_km: 50 }),
+      'GET /jobs': buildPage([]),
+      'GET /jobs/histogram': buildHistogram(0),
+    });
+
+    expect(await screen.findByText('Change home location')).toBeOnTheScreen();
+    expect(screen.queryByText(/Widen/)).toBeNull();
+  });
+
+  test('offers to clear the filters that caused it', async () => {
+    renderFeed({
+      'GET /jobs': ({ query }) => buildPage(query.has('type') ? [] : jobs),
+    });
+    await press('Filters');
+    await press('Contract', 'checkbox');
+    await press(/^Show/);
+    await screen.findByText('No jobs match your filters');
+
+    await press('Clear filters');
+
+    expect(await screen.findByText('Cashier')).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  test('renders one card again', async () => {
+    renderFeed({ 'PUT /saved-jobs/Driver': null });
+    await screen.findByText('Cook');
+    // Each render gives the title element a new props object.
+    const getTitleProps = job => screen.getByText(job.title).props;
+    const propsBefore = jobs.map(getTitleProps);
+
+    await press('Save Driver');
+    await screen.findByLabelText('Remove Driver from saved');
+
+    const renderedJobs = jobs.filter(
+      (job, index) => getTitleProps(job) !== propsBefore[index],
+    );
+    expect(renderedJobs.map(job => job.title)).toEqual(['Driver']);
+  });
+
+  test('shows a refusal and empties the heart again', async () => {
+    renderFeed({ 'PUT /saved-jobs/Driver': refuse(409, 'The list is full.') });
+
+    await press('Save Driver');
+
+    expect(await screen.findByText('The list is full.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Save Driver')).toBeOnTheScreen();
+  });
+});
