@@ -7,16 +7,21 @@ import { Text } from './Text';
 
 /** A Button that sends a change to the server. While offline it is disabled and says why. */
 export function WriteButton({ isDisabled, style, ...props }: ButtonProps) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <Column gap="xs" style={style}>
       <Button {...props} isDisabled={isDisabled || !isOnline} />
-      {!isOnline && (
-        <Text variant="meta" color="textSecondary" isCentered>
-          {t('common:offline.writeDisabled')}
-        </Text>
-      )}
+      <OfflineReason />
     </Column>
+  );
+}
+
+/** Says why writes are disabled while offline. A row of several Buttons shows it once. */
+export function OfflineReason() {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Text variant="meta" color="textSecondary" isCentered>
+      {t('common:offline.writeDisabled')}
+    </Text>
   );
 }

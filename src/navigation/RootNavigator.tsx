@@ -16,6 +16,7 @@ import { SeekerOnboardingScreen } from '../screens/onboarding/SeekerOnboardingSc
 import { useTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
 import { renderProfileScreens } from './profileScreens';
+import { renderEmployerScreens } from './employerScreens';
 import { RootStack } from './RootStack';
 import { renderSeekerScreens } from './seekerScreens';
 import { renderWalletScreens } from './walletScreens';
@@ -83,6 +84,8 @@ function renderAccountScreens(user: User) {
           component={SeekerOnboardingScreen}
         />
       );
+    case 'employer':
+      return renderEmployerScreens(user);
     default:
       return (
         <RootStack.Screen name="RoleChoice" component={RoleChoiceScreen} />

@@ -10,7 +10,8 @@ export type SeekerTabParams = {
 
 export type EmployerTabParams = {
   Dashboard: undefined;
-  Talent: { jobId?: string } | undefined;
+  /** A null jobId searches by skills alone. */
+  Talent: { jobId?: string | null } | undefined;
   Alerts: undefined;
   Company: undefined;
 };
@@ -38,6 +39,9 @@ export type RootStackParams = {
 
   EmployerOnboarding: undefined;
   EmployerTabs: NavigatorScreenParams<EmployerTabParams> | undefined;
+  EditCompany: undefined;
+  PostJob: undefined;
+  EditJob: { jobId: string; isDuplicate?: boolean };
   Applicants: { jobId: string };
   ApplicantDetail: { applicationId: string };
 

@@ -30,6 +30,11 @@ function shiftToIst(time: string | number): Date {
   return new Date(new Date(time).getTime() + IST_OFFSET_MINUTES * 60_000);
 }
 
+/** Returns the IST midnight that starts the day of time, in milliseconds since the epoch. */
+export function getIstDayStart(time: number): number {
+  return shiftToIst(time).setUTCHours(0, 0, 0, 0) - IST_OFFSET_MINUTES * 60_000;
+}
+
 /** Formats the IST day: "12 Jan". */
 export function formatDay(t: TFunction, time: string | number): string {
   const ist = shiftToIst(time);

@@ -1,0 +1,106 @@
+import {
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { readData, useApi } from './client';
+import { companyKey } from './company';
+import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
+import type { Job, JobInput } from './schema';
+
+const companyJobsKey = ['companyJobs'] as const;
+
+function getJobKey(id: string) {
+  return [...companyJobsKey, 'detail', id] as const;
+}
+
+/** Refreshes the jobs with their stage counts, and the totals of the company. */
+export function invalidateCompanyJobs(queryClient: QueryClient): void {
+  queryClient.invalidateQueries({ queryKey: companyJobsKey });
+  queryClient.invalidateQueries({ queryKey: companyKey });
+}
+
+export function useCompanyJobs() {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...persistedQueryOptions,
+    ...cursorPagingOptions,
+    queryKey: [...companyJobsKey, 'list'],
+    queryFn: ({ pageParam: cursor }) =>
+      readData(api.GET('/company/jobs', { params: { query: { cursor } } })),
+  });
+}
+
+/** Loads every page, for choosing one of the open jobs. */
+export function useOpenJobs() {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...companyJobsKey, 'open'],
+    async queryFn() {
+      const jobs: Job[] = [];
+      let cursor: string | undefined;
+      do {
+        const query = { status: 'open', limit: 100, cursor } as const;
+        const page = await readData(
+          api.GET('/company/jobs', { params: { query } }),
+        );
+        jobs.push(...page.items);
+        cursor = cursorPagingOptions.getNextPageParam(page);
+      } while (cursor);
+      return jobs;
+    },
+  });
+}
+
+export function useCompanyJob(id: string) {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: getJobKey(id),
+    queryFn: () =>
+      readData(api.GET('/company/jobs/{id}', { params: { path: { id } } })),
+    refetchOnMount: 'always',
+  });
+}
+
+/** Updates the job with that id, or creates a job when id is undefined. */
+export function useSaveCompanyJob(id?: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: JobInput) =>
+      id
+        ? readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }))
+        : readData(api.POST('/jobs', { body })),
+    onSuccess: job => queryClient.setQueryData(getJobKey(job.id), job),
+    onSettled: () => invalidateCompanyJobs(queryClient),
+  });
+}
+
+export function useCloseJob(id: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.PATCH('/jobs/{id}', {
+        params: { path: { id } },
+        body: { status: 'closed' },
+      }),
+    onSettled() {
+      invalidateCompanyJobs(queryClient);
+      queryClient.invalidateQueries({ queryKey: ['applicants'] });
+    },
+  });
+}
+
+export function useDeleteDraftJob(id: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.DELETE('/jobs/{id}', { params: { path: { id } } }),
+    onSettled: () => invalidateCompanyJobs(queryClient),
+  });
+}

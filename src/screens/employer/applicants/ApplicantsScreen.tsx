@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApplicants } from '../../../api/applicants';
+import { useCompany } from '../../../api/company';
+import { useCompanyJob } from '../../../api/companyJobs';
+import { limits } from '../../../api/limits';
+import type { ApplicantSort, Stage } from '../../../api/schema';
+import { IconButton } from '../../../components/IconButton';
+import { PagedList } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import type { RootScreenProps } from '../../../navigation/types';
+import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
+import { JobActions } from '../shared/JobActions';
+import { ApplicantCard } from './ApplicantCard';
+import { NoApplicants } from './NoApplicants';
+import { StageFilter } from './StageFilter';
+import { useApplicantActions } from './useApplicantActions';
+
+export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
+  const { jobId } = route.params;
+  const { t } = useTranslation();
+  const [stage, setStage] = useState<Stage>();
+  const [sort, setSort] = useState<ApplicantSort>('match');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isSuspended = useCompany().data?.status === 'suspended';
+  const { data: job, refetch: refetchJob } = useCompanyJob(jobId);
+  const applicants = useApplicants(jobId, { stage, sort });
+  const { actions, dialogs } = useApplicantActions();
+  const isSortable = (applicants.data?.pages[0].total_count ?? 0) > 1;
+
+  function refetchApplicants() {
+    refetchJob();
+    return applicants.refetch();
+  }
+
+  const header = (
+    <ScreenHeader
+      title={job?.title}
+      action={
+        job && (
+          <IconButton
+            icon="dots-vertical"
+            label={t('employer:job.menu', { title: job.title })}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+    />
+  );
+  const sortControl = (
+    <SegmentedControl<ApplicantSort>
+      options={limits.ApplicantSort.enum.map(value => ({
+        value,
+        label: t(`hiring:sort.${value}`),
+      }))}
+      value={sort}
+      onChange={setSort}
+    />
+  );
+
+  return (
+    <Screen header={header} query={isSuspended ? undefined : applicants}>
+      {isSuspended ? (
+        <CandidatesUnavailable status="suspended" />
+      ) : (
+        <>
+          {job && (
+            <StageFilter
+              counts={job.stage_counts}
+              value={stage}
+              onChange={setStage}
+            />
+          )}
+          <PagedList
+            key={`${stage}-${sort}`}
+            query={{ ...applicants, refetch: refetchApplicants }}
+            getKey={application => application.id}
+            header={isSortable ? sortControl : undefined}
+            renderItem={application => (
+              <ApplicantCard application={application} actions={actions} />
+            )}
+            empty={
+              <NoApplicants
+                job={job}
+                isFiltered={stage !== undefined}
+                onClearFilter={() => setStage(undefined)}
+              />
+            }
+          />
+        </>
+      )}
+      {dialogs}
+      {job && isMenuOpen && (
+        <JobActions job={job} onFinish={() => setIsMenuOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChangeStage } from '../../../api/applicants';
+import { getErrorMessage } from '../../../api/errors';
+import { limits } from '../../../api/limits';
+import type { Application } from '../../../api/schema';
+import { ErrorMessage } from '../../../components/Field';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { WriteButton } from '../../../components/WriteButton';
+import { useToast } from '../../../context/ToastContext';
+import { formatDayAndTime } from '../../../utils/dates';
+import type { DialogProps } from '../shared/useDialog';
+import { InterviewTimePicker } from './InterviewTimePicker';
+import { SheetSubject } from './SheetSubject';
+
+function getUpcomingTime({ interview_at }: Application): number | undefined {
+  const time = interview_at ? Date.parse(interview_at) : 0;
+  return time > Date.now() ? time : undefined;
+}
+
+/** Schedules the interview, or changes its time and note. */
+export function InterviewSheet({
+  application,
+  ...modalProps
+}: DialogProps & { application: Application }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const changeStage = useChangeStage();
+  const [time, setTime] = useState(getUpcomingTime(application));
+  const [note, setNote] = useState(application.interview_note ?? '');
+
+  function saveInterview(interviewTime: number) {
+    changeStage.mutate(
+      {
+        id: application.id,
+        stage: 'interview_scheduled',
+        interview_at: new Date(interviewTime).toISOString(),
+        interview_note: note,
+      },
+      {
+        onSuccess() {
+          toast.showSuccess(t('hiring:moved.interview_scheduled'));
+          modalProps.onClose();
+        },
+      },
+    );
+  }
+
+  return (
+    <Sheet
+      {...modalProps}
+      title={t(
+        application.interview_at
+          ? 'hiring:interview.reschedule'
+          : 'hiring:move.interview_scheduled',
+      )}
+      footer={
+        <>
+          {changeStage.error && (
+            <ErrorMessage message={getErrorMessage(changeStage.error)} />
+          )}
+          <WriteButton
+            label={
+              time
+                ? t('hiring:interview.confirm', {
+                    time: formatDayAndTime(t, time),
+                  })
+                : t('hiring:interview.chooseTime')
+            }
+            isDisabled={!time}
+            isBusy={changeStage.isPending}
+            onPress={() => time && saveInterview(time)}
+          />
+        </>
+      }
+    >
+      <SheetSubject application={application} />
+      <InterviewTimePicker value={time} onChange={setTime} />
+      <TextField
+        label={t('hiring:interview.note')}
+        placeholder={t('hiring:interview.notePlaceholder')}
+        isOptional
+        multiline
+        maxLength={limits.Note.maxLength}
+        value={note}
+        onChangeText={setNote}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Applicant } from '../../../api/schema';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { MatchRing } from '../../../components/MatchRing';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { formatRupees } from '../../../utils/format';
+
+/** What an applicant and a talent search result have in common. */
+export type Candidate = Omit<Applicant, 'is_deleted' | 'phone'>;
+
+interface CandidateSummaryProps {
+  candidate: Candidate;
+  distanceKm: number;
+  matchPct: number;
+  /** Ends the row of badges. */
+  status?: ReactNode;
+}
+
+export function CandidateSummary({
+  candidate,
+  distanceKm,
+  matchPct,
+  status,
+}: CandidateSummaryProps) {
+  const { t } = useTranslation();
+  const [firstSkill, ...otherSkills] = listSkills(candidate);
+  return (
+    <Column gap="md">
+      <Row gap="md">
+        <Avatar name={candidate.name} imagePath={candidate.photo_url} />
+        <Column isFlexible>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {candidate.name || t('hiring:candidate.deleted')}
+          </Text>
+          {candidate.name ? (
+            <Text variant="meta" color="textSecondary">
+              {t('hiring:candidate.summary', {
+                experience: t('common:years', {
+                  count: candidate.experience_years,
+                }),
+                salary: formatRupees(candidate.expected_salary),
+              })}
+            </Text>
+          ) : null}
+        </Column>
+        <MatchRing percent={matchPct} />
+      </Row>
+      <Row isWrapping style={styles.badges}>
+        <DistanceBadge distanceKm={distanceKm} />
+        {firstSkill ? <Badge label={firstSkill} /> : null}
+        {otherSkills.length > 0 && <Badge label={`+${otherSkills.length}`} />}
+        {status && <View style={styles.status}>{status}</View>}
+      </Row>
+    </Column>
+  );
+}
+
+/** Returns the skills of candidate, the matched ones first. */
+export function listSkills(candidate: Candidate): string[] {
+  return [...new Set([...candidate.matched_skills, ...candidate.skills])];
+}
+
+/** An employer sees distances from the centre of a privacy cell, never from the home. */
+export function DistanceBadge({ distanceKm }: { distanceKm: number }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      tone="info"
+      icon="map-marker"
+      label={t('hiring:candidate.distance', { distance: distanceKm })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { gap: 6 },
+  status: { marginLeft: 'auto' },
+});

@@ -1,0 +1,30 @@
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorMessage } from '../../../components/Field';
+
+interface FormErrorSummaryProps<Values extends FieldValues> {
+  control: Control<Values>;
+  /** The label of each field that can be invalid. */
+  labels: Partial<Record<keyof Values, string>>;
+}
+
+/** Goes beside the submit button of a long form, whose invalid fields may be scrolled out of view. */
+export function FormErrorSummary<Values extends FieldValues>({
+  control,
+  labels,
+}: FormErrorSummaryProps<Values>) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const fields = Object.keys(labels)
+    .filter(name => errors[name])
+    .map(name => labels[name])
+    .join(', ');
+  return (
+    <ErrorMessage
+      message={
+        fields ? t('employer:checkFields', { fields }) : errors.root?.message
+      }
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { CardListSkeleton } from '../../../components/Skeleton';
+
+interface LoadingScreenProps {
+  title: string;
+  query: UseQueryResult<unknown>;
+}
+
+/** Shows the loading, offline or error state of the query that a form takes its initial values from. */
+export function LoadingScreen({ title, query }: LoadingScreenProps) {
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <QueryView query={query}>{() => <CardListSkeleton />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useSession } from '../context/SessionContext';
+
+/** Stores the values of form on the phone while they differ from its defaults, and restores them on mount. */
+export function useFormDraft<Values extends FieldValues>(
+  storageKey: string,
+  form: UseFormReturn<Values>,
+) {
+  const { accountStorage } = useSession();
+  const { getValues, reset, subscribe } = form;
+  const [defaultValues] = useState(() => getValues());
+  const [isRestored, setIsRestored] = useState(false);
+  const isFinished = useRef(false);
+
+  useEffect(() => {
+    accountStorage.getItem(storageKey).then(json => {
+      if (json) {
+        reset(
+          { ...defaultValues, ...JSON.parse(json) },
+          { keepDefaultValues: true },
+        );
+        setIsRestored(true);
+      }
+    });
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (isFinished.current || json === JSON.stringify(defaultValues)) {
+          accountStorage.removeItem(storageKey);
+        } else {
+          accountStorage.setItem(storageKey, json);
+        }
+      },
+    });
+  }, [accountStorage, storageKey, defaultValues, reset, subscribe]);
+
+  return {
+    isRestored,
+    /** Returns the form to its defaults. */
+    discardDraft() {
+      reset(defaultValues);
+      setIsRestored(false);
+    },
+    /** Call once the server has the values. */
+    finishDraft() {
+      isFinished.current = true;
+      accountStorage.removeItem(storageKey);
+    },
+  };
+}
