@@ -4,6 +4,8 @@ import (
 	"crypto/rand"
 	"fmt"
 	"math"
+	"net/http"
+	"net/http/httputil"
 	"net/url"
 	"slices"
 	"strings"
@@ -215,10 +217,19 @@ func TestFeedPageIsAtMost6KBOnTheWire(t *testing.T) {
 		})
 	}
 
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.url+"/jobs", nil)
+	requireNoError(t, err)
 	// Naming the encoding turns off the transparent decompression of the client.
-	page := server.createSeeker().withHeader("Accept-Encoding", "gzip").get("/jobs").expectStatus(200)
+	request.Header = http.Header{"Authorization": {"Bearer " + server.createSeeker().token}, "Accept-Encoding": {"gzip"}}
 
-	if len(page.body) > 6000 {
-		t.Errorf("the page has %d bytes; expected at most 6000", len(page.body))
+	reply, err := http.DefaultClient.Do(request)
+	requireNoError(t, err)
+	defer reply.Body.Close()
+	content, err := httputil.DumpResponse(reply, true)
+
+	requireNoError(t, err)
+	expectEqual(t, reply.StatusCode, 200)
+	if len(content) > 6000 {
+		t.Errorf("the response has %d bytes; expected at most 6000", len(content))
 	}
 }
