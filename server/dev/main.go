@@ -19,6 +19,7 @@ import (
 	"aaspaas/dev/devapi"
 	"aaspaas/dev/devconfig"
 	"aaspaas/dev/fake"
+	"aaspaas/dev/seed"
 	"aaspaas/internal/app"
 )
 
@@ -64,6 +65,12 @@ func run() error {
 	server, err := app.New(ctx, settings, fakes.Adapters())
 	if err != nil {
 		return err
+	}
+	if err := seed.Run(ctx, server, fakes); err != nil {
+		return errors.Join(fmt.Errorf("add sample data: %w", err), server.Close())
+	}
+	if err := persistClockOffset(ctx, server.DB.Pool, fakes.Clock); err != nil {
+		return errors.Join(fmt.Errorf("restore clock offset: %w", err), server.Close())
 	}
 	server.APIHandler = allowPreviewOrigin(devapi.NewHandler(server, fakes))
 	fmt.Printf("API: http://%s\n", settings.APIAddress)

@@ -7,13 +7,19 @@ import (
 
 // Clock is the system clock plus an offset.
 type Clock struct {
+	// OnAdvance, if set, is called with the duration of each Advance.
+	OnAdvance func(time.Duration)
+
 	offset atomic.Int64
 }
 
 // Now implements clock.Clock.
 func (c *Clock) Now() time.Time { return time.Now().Add(time.Duration(c.offset.Load())) }
 
-// Advance moves the clock forwards and returns the total offset.
-func (c *Clock) Advance(duration time.Duration) time.Duration {
-	return time.Duration(c.offset.Add(int64(duration)))
+// Advance moves the clock by duration.
+func (c *Clock) Advance(duration time.Duration) {
+	c.offset.Add(int64(duration))
+	if c.OnAdvance != nil {
+		c.OnAdvance(duration)
+	}
 }
