@@ -122,7 +122,6 @@ END
 $$;
 CREATE TRIGGER require_active_user BEFORE INSERT ON sessions FOR EACH ROW EXECUTE FUNCTION require_active_user('user_id');
 CREATE TRIGGER require_active_user BEFORE INSERT ON uploads FOR EACH ROW EXECUTE FUNCTION require_active_user('owner_id');
-CREATE TRIGGER require_active_user BEFORE INSERT ON seeker_profiles FOR EACH ROW EXECUTE FUNCTION require_active_user('user_id');
 CREATE TRIGGER require_active_user BEFORE INSERT ON recruiters FOR EACH ROW EXECUTE FUNCTION require_active_user('user_id');
 CREATE TRIGGER require_active_user BEFORE INSERT ON applications FOR EACH ROW EXECUTE FUNCTION require_active_user('seeker_id');
 CREATE TRIGGER require_active_user BEFORE INSERT ON saved_jobs FOR EACH ROW EXECUTE FUNCTION require_active_user('seeker_id');

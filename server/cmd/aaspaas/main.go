@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
+	"aaspaas/internal/mail"
 	"aaspaas/internal/payoutgateway"
 	"aaspaas/internal/sms"
 )
@@ -49,6 +50,7 @@ func run(arguments []string) error {
 // vendors holds the production adapters, each configured by its own environment variables.
 type vendors struct {
 	Sms    sms.HTTPSender
+	Mail   mail.SMTPSender
 	Payout payoutgateway.HTTPGateway
 }
 
@@ -58,7 +60,7 @@ func serve(ctx context.Context) error {
 	if err := errors.Join(settingsErr, vendorErr); err != nil {
 		return err
 	}
-	server, err := app.New(ctx, settings, app.Adapters{Clock: clock.System{}, SmsSender: vendor.Sms, PayoutGateway: vendor.Payout})
+	server, err := app.New(ctx, settings, app.Adapters{Clock: clock.System{}, SmsSender: vendor.Sms, MailSender: vendor.Mail, PayoutGateway: vendor.Payout})
 	if err != nil {
 		return err
 	}

@@ -22,6 +22,8 @@ func NewHandler(server *app.App, fakes fake.Services) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", server.APIHandler)
 	mux.Handle("GET /dev/sms", respondJSON(dev.listSms))
+	mux.Handle("GET /dev/mail", respondJSON(dev.listMail))
+	mux.Handle("POST /dev/notifications", respondJSON(dev.createNotification))
 	mux.Handle("POST /dev/sessions", respondJSON(dev.createSession))
 	mux.Handle("POST /dev/clock/advance", respondJSON(dev.advanceClock))
 	mux.Handle("POST /dev/payouts/{id}/settle", respondJSON(dev.settlePayout))

@@ -7,15 +7,16 @@ import "aaspaas/internal/app"
 type Services struct {
 	Clock         *Clock
 	SmsInbox      *SmsInbox
+	MailInbox     *MailInbox
 	PayoutGateway *PayoutGateway
 }
 
 // NewServices returns stand-ins in their initial state.
 func NewServices() Services {
-	return Services{Clock: &Clock{}, SmsInbox: &SmsInbox{}, PayoutGateway: NewPayoutGateway()}
+	return Services{Clock: &Clock{}, SmsInbox: &SmsInbox{}, MailInbox: &MailInbox{}, PayoutGateway: NewPayoutGateway()}
 }
 
 // Adapters returns the stand-ins in the form that app.New takes.
 func (s Services) Adapters() app.Adapters {
-	return app.Adapters{Clock: s.Clock, SmsSender: s.SmsInbox, PayoutGateway: s.PayoutGateway}
+	return app.Adapters{Clock: s.Clock, SmsSender: s.SmsInbox, MailSender: s.MailInbox, PayoutGateway: s.PayoutGateway}
 }

@@ -9,6 +9,7 @@ import (
 
 	"github.com/redis/go-redis/v9"
 
+	"aaspaas/internal/account"
 	"aaspaas/internal/application"
 	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
@@ -21,6 +22,9 @@ import (
 	"aaspaas/internal/httpapi"
 	"aaspaas/internal/invite"
 	"aaspaas/internal/job"
+	"aaspaas/internal/live"
+	"aaspaas/internal/mail"
+	"aaspaas/internal/notification"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
@@ -36,6 +40,7 @@ type Adapters struct {
 	Clock         clock.Clock
 	SmsSender     auth.SmsSender
 	PayoutGateway wallet.PayoutGateway
+	MailSender    mail.Sender
 }
 
 // App is a server that is ready to listen.
@@ -94,21 +99,26 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		return err
 	}
 	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
+	mailer := &mail.Service{DB: db, Clock: appClock, Sender: adapters.MailSender, PublicURL: a.Config.PublicURL}
 	a.Services = &httpapi.Server{
-		Config:       a.Config,
-		Limiter:      ratelimit.New(a.Redis, a.Config.RedisNamespace),
-		Auth:         &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
-		Gazetteer:    places,
-		Tiles:        tiles,
-		Profiles:     &profile.Service{DB: db, Clock: appClock, Referrals: referrals},
-		Feed:         &feed.Service{DB: db, Clock: appClock, Index: index, PublicURL: a.Config.PublicURL},
-		Talent:       &talent.Service{DB: db, Index: index},
-		Companies:    &company.Service{DB: db, Clock: appClock},
-		Jobs:         &job.Service{DB: db, Clock: appClock, Gazetteer: places},
-		Applications: &application.Service{DB: db, Clock: appClock},
-		Invites:      &invite.Service{DB: db, Clock: appClock},
-		Referrals:    referrals,
-		Wallets:      &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
+		Config:        a.Config,
+		Limiter:       ratelimit.New(a.Redis, a.Config.RedisNamespace),
+		Auth:          &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+		Gazetteer:     places,
+		Tiles:         tiles,
+		Profiles:      &profile.Service{DB: db, Clock: appClock, Referrals: referrals, Mail: mailer},
+		Feed:          &feed.Service{DB: db, Clock: appClock, Index: index, PublicURL: a.Config.PublicURL},
+		Talent:        &talent.Service{DB: db, Index: index},
+		Companies:     &company.Service{DB: db, Clock: appClock},
+		Jobs:          &job.Service{DB: db, Clock: appClock, Gazetteer: places},
+		Applications:  &application.Service{DB: db, Clock: appClock},
+		Invites:       &invite.Service{DB: db, Clock: appClock},
+		Referrals:     referrals,
+		Wallets:       &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
+		Accounts:      &account.Service{DB: db, Clock: appClock},
+		Notifications: &notification.Service{DB: db, Clock: appClock},
+		Live:          live.NewHub(db),
+		Mail:          mailer,
 	}
 	a.Worker = a.newWorker()
 	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())

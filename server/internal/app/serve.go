@@ -18,6 +18,7 @@ const shutdownTimeout = 20 * time.Second
 func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	if a.Config.RunAPI {
+		group.Go(func() error { a.Services.Live.Run(ctx); return nil })
 		group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
 	}
 	if a.Config.RunWorker {

@@ -1,6 +1,8 @@
 package app
 
 import (
+	"aaspaas/internal/mail"
+	"aaspaas/internal/notification"
 	"aaspaas/internal/wallet"
 	"aaspaas/internal/worker"
 )
@@ -13,9 +15,14 @@ func (a *App) newWorker() *worker.Worker {
 		Sweeps: []worker.Sweep{
 			{Name: "delete expired sessions", Schedule: "@hourly", Run: services.Auth.DeleteExpired},
 			{Name: "credit referral rewards", Schedule: "@every 1m", Run: services.Wallets.CreditDueRewards},
+			{Name: "remind of interviews", Schedule: "@every 1m", Run: services.Notifications.RemindOfInterviews},
+			{Name: "delete expired notifications", Schedule: "@hourly", Run: services.Notifications.DeleteExpired},
+			{Name: "delete expired confirmation links", Schedule: "@hourly", Run: services.Mail.DeleteExpired},
 		},
 		Processors: []worker.Processor{
 			{TaskType: wallet.PayoutTask, Process: services.Wallets.ProcessPayout, ListDue: services.Wallets.ListProcessingPayouts},
+			{TaskType: notification.TaskSendJobAlerts, Process: services.Notifications.SendJobAlerts, ListDue: services.Notifications.ListDueJobAlerts},
+			{TaskType: mail.TaskSend, Process: services.Mail.SendQueued, ListDue: services.Mail.ListDue},
 		},
 	}
 }

@@ -47,7 +47,12 @@ func (db *DB) Transact(ctx context.Context, run func(tx *store.Queries) error) e
 func IsNotFound(err error) bool { return errors.Is(err, pgx.ErrNoRows) }
 
 // IsUniqueViolation reports whether a write broke a unique constraint.
-func IsUniqueViolation(err error) bool {
+func IsUniqueViolation(err error) bool { return hasErrorCode(err, "23505") }
+
+// IsDeletedUser reports whether the require_active_user trigger refused a write.
+func IsDeletedUser(err error) bool { return hasErrorCode(err, "AA401") }
+
+func hasErrorCode(err error, code string) bool {
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	return isPostgresError && postgresError.Code == "23505"
+	return isPostgresError && postgresError.Code == code
 }

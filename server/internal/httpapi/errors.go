@@ -9,6 +9,7 @@ import (
 
 	"aaspaas/internal/api"
 	"aaspaas/internal/apperr"
+	"aaspaas/internal/database"
 	"aaspaas/internal/i18n"
 )
 
@@ -16,6 +17,9 @@ import (
 func WriteError(w http.ResponseWriter, r *http.Request, err error) {
 	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		err = apperr.TooLarge("body_too_large").With(i18n.Params{"Limit": formatByteCount(sizeError.Limit)})
+	}
+	if database.IsDeletedUser(err) {
+		err = apperr.Unauthenticated("session_invalid")
 	}
 	language := i18n.FromContext(r.Context())
 	if refusal, isRefusal := errors.AsType[*apperr.Error](err); isRefusal {

@@ -8,6 +8,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-redis/redis_rate/v10"
+	"github.com/gorilla/websocket"
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/auth"
@@ -64,7 +65,11 @@ func (s *Server) admit(r *http.Request, access string) (context.Context, error) 
 	return context.WithValue(ctx, callerKey{}, caller), s.Limiter.Check(ctx, "user:"+caller.UserID.String(), limit)
 }
 
+// readToken also accepts the subprotocols "bearer" and the token, because a WebSocket client cannot always set a header.
 func readToken(r *http.Request) string {
+	if protocols := websocket.Subprotocols(r); len(protocols) == 2 && protocols[0] == bearerSubprotocol {
+		return protocols[1]
+	}
 	return strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer ")
 }
 

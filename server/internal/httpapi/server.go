@@ -8,6 +8,7 @@ import (
 
 	"github.com/klauspost/compress/gzhttp"
 
+	"aaspaas/internal/account"
 	"aaspaas/internal/api"
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/application"
@@ -18,6 +19,9 @@ import (
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/invite"
 	"aaspaas/internal/job"
+	"aaspaas/internal/live"
+	"aaspaas/internal/mail"
+	"aaspaas/internal/notification"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
@@ -30,20 +34,24 @@ import (
 type Server struct {
 	api.StrictServerInterface
 
-	Config       config.Config
-	Limiter      *ratelimit.Limiter
-	Auth         *auth.Service
-	Gazetteer    *gazetteer.Gazetteer
-	Tiles        *tile.Service
-	Profiles     *profile.Service
-	Feed         *feed.Service
-	Talent       *talent.Service
-	Companies    *company.Service
-	Jobs         *job.Service
-	Applications *application.Service
-	Invites      *invite.Service
-	Referrals    *referral.Service
-	Wallets      *wallet.Service
+	Config        config.Config
+	Limiter       *ratelimit.Limiter
+	Auth          *auth.Service
+	Gazetteer     *gazetteer.Gazetteer
+	Tiles         *tile.Service
+	Profiles      *profile.Service
+	Feed          *feed.Service
+	Talent        *talent.Service
+	Companies     *company.Service
+	Jobs          *job.Service
+	Applications  *application.Service
+	Invites       *invite.Service
+	Referrals     *referral.Service
+	Wallets       *wallet.Service
+	Accounts      *account.Service
+	Notifications *notification.Service
+	Live          *live.Hub
+	Mail          *mail.Service
 }
 
 // NewHandler adds every operation of openapi.yaml to mux, and wraps mux in the shared middleware.
@@ -54,7 +62,7 @@ func NewHandler(server *Server, mux *http.ServeMux) (http.Handler, error) {
 	}
 	// operationRouter authenticates. With a security requirement, the validator would buffer each body to do it again.
 	spec.Security = nil
-	strictHandler := api.NewStrictHandlerWithOptions(server, nil, api.StrictHTTPServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(server, []api.StrictMiddlewareFunc{exposeRequest}, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		ResponseErrorHandlerFunc: WriteError,
 	})

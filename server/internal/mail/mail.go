@@ -1,4 +1,4 @@
-// Package mail sends plain-text e-mail from an outbox table.
+// Package mail sends plain-text e-mail from an outbox table, and confirms addresses.
 package mail
 
 import (
@@ -40,11 +40,13 @@ type Sender interface {
 	SendMail(ctx context.Context, message Message) error
 }
 
-// Service empties the outbox.
+// Service holds the dependencies of the package.
 type Service struct {
 	DB     *database.DB
 	Clock  clock.Clock
 	Sender Sender
+	// PublicURL is the base of the confirmation link.
+	PublicURL string
 }
 
 // Enqueue adds a message for userID to the outbox.

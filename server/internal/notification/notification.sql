@@ -24,18 +24,13 @@ WHERE user_id = @user_id AND NOT is_muted AND (created_at, id) < (@after_time::t
 ORDER BY created_at DESC, id DESC LIMIT @row_limit::integer;
 
 -- name: CountUnreadNotifications :one
-SELECT count(*)::integer FROM (
-    SELECT 1 FROM notifications WHERE user_id = @user_id AND NOT is_read AND NOT is_muted LIMIT 100
-) unread;
+SELECT count(*)::integer FROM notifications WHERE user_id = @user_id AND NOT is_read AND NOT is_muted;
 
 -- name: MarkNotificationRead :execrows
 UPDATE notifications SET is_read = true WHERE id = @id AND user_id = @user_id;
 
 -- name: MarkAllNotificationsRead :exec
 UPDATE notifications SET is_read = true WHERE user_id = @user_id AND NOT is_read AND NOT is_muted;
-
--- name: DeleteUserNotifications :exec
-DELETE FROM notifications WHERE user_id = @user_id;
 
 -- name: DeleteNotificationsBefore :exec
 DELETE FROM notifications WHERE created_at < @cutoff;

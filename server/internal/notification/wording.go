@@ -3,7 +3,7 @@ package notification
 import (
 	"encoding/json"
 	"fmt"
-	"strconv"
+	"strings"
 	"time"
 
 	"aaspaas/internal/clock"
@@ -57,9 +57,9 @@ func textOr(text *string, fallback any) any {
 	return *text
 }
 
-// formatTime returns an instant in IST, such as "12 Jan, 10:30 AM".
+// formatTime returns an instant in IST, such as "12 Jan, 10:30 am".
 func formatTime(instant time.Time, language i18n.Language) string {
 	local := instant.In(clock.IST)
-	month := i18n.Translate(language, "notification.month."+strconv.Itoa(int(local.Month())), nil)
-	return fmt.Sprintf("%d %s, %s", local.Day(), month, local.Format("3:04 PM"))
+	month := strings.Split(i18n.Translate(language, "notification.months", nil), ",")[local.Month()-time.January]
+	return fmt.Sprintf("%d %s, %s", local.Day(), month, local.Format("3:04 pm"))
 }

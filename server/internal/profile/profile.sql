@@ -12,6 +12,3 @@ ON CONFLICT (user_id) DO UPDATE SET
     job_types = excluded.job_types, home_lat = excluded.home_lat, home_lng = excluded.home_lng,
     home_label = excluded.home_label, radius_km = excluded.radius_km, discoverable = excluded.discoverable,
     travel_mode = excluded.travel_mode, current_commute_minutes = excluded.current_commute_minutes;
-
--- name: SetProfileEmail :exec
-UPDATE users SET email = @email, email_confirmed_at = NULL WHERE id = @id AND email IS DISTINCT FROM @email;

@@ -10,6 +10,7 @@ import (
 	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
+	"aaspaas/internal/mail"
 	"aaspaas/internal/referral"
 	"aaspaas/internal/store"
 	"aaspaas/internal/upload"
@@ -20,6 +21,7 @@ type Service struct {
 	DB        *database.DB
 	Clock     clock.Clock
 	Referrals *referral.Service
+	Mail      *mail.Service
 }
 
 // Get returns the profile of userID, or ErrMissing.
@@ -103,7 +105,7 @@ func (s *Service) write(ctx context.Context, userID uuid.UUID, build func(*store
 		if err := tx.UpsertProfile(ctx, toUpsertParams(profile)); err != nil {
 			return fmt.Errorf("upsert profile: %w", err)
 		}
-		return tx.SetProfileEmail(ctx, store.SetProfileEmailParams{ID: userID, Email: profile.Email})
+		return s.Mail.SetAddress(ctx, tx, userID, profile.Email)
 	})
 	return profile, err
 }
