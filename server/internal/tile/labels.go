@@ -40,13 +40,7 @@ type placeLabel struct {
 // drawPlaceLabels returns the boxes of the labels that it drew. A label that crosses an edge is
 // drawn on both tiles, because both choose from the same surroundings.
 func (c *canvas) drawPlaceLabels(places []gazetteer.Label) (boxes []image.Rectangle) {
-	var candidates []placeLabel
-	for _, label := range places {
-		if candidate := c.layOutLabel(label); candidate.box.Dx() <= maxLabelWidth {
-			candidates = append(candidates, candidate)
-		}
-	}
-	for _, label := range selectLabels(candidates) {
+	for _, label := range selectLabels(c.layOutLabels(places)) {
 		if label.box.Overlaps(c.image.Rect) {
 			if c.zoom >= firstDotZoom {
 				c.DrawCircle(float64(label.point.X), float64(label.point.Y), dotRadius)
@@ -63,6 +57,15 @@ func (c *canvas) drawPlaceLabels(places []gazetteer.Label) (boxes []image.Rectan
 func getLabelBounds(tile maptile.Tile) geo.Bounds {
 	wide, tall := tile.Bound(float64(labelMarginX)/Size), tile.Bound(float64(labelMarginY)/Size)
 	return geo.Bounds{South: tall.Bottom(), West: wide.Left(), North: tall.Top(), East: wide.Right()}
+}
+
+func (c *canvas) layOutLabels(places []gazetteer.Label) (labels []placeLabel) {
+	for _, place := range places {
+		if label := c.layOutLabel(place); label.box.Dx() <= maxLabelWidth {
+			labels = append(labels, label)
+		}
+	}
+	return labels
 }
 
 func (c *canvas) layOutLabel(label gazetteer.Label) placeLabel {
