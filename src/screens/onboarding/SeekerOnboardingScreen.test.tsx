@@ -1,0 +1,213 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { buildHistogram, buildProfile } from '../../../test/builders/profile';
+import { refuse } from '../../../test/fakeApi';
+import { defaultServices } from '../../../test/fakeServices';
+import { renderScreen } from '../../../test/render';
+import { emptyProfileForm } from '../profile/form/profileForm';
+import { SeekerOnboardingScreen } from './SeekerOnboardingScreen';
+
+const DRAFT_KEY = 'account:seekerOnboarding';
+const WORK_TITLE = 'What work can you do?';
+const HOME_TITLE = 'Where do you live?';
+
+const filledValues = {
+  ...emptyProfileForm,
+  name: 'Priya Kale',
+  skills: ['Billing'],
+  expected_salary: '₹ 18,000',
+  home: { lat: 18.5074, lng: 73.8077, label: 'Kothrud, Pune, Maharashtra' },
+};
+
+function renderStep(step, { values, routes, services } = {}) {
+  const draft = { step, values: { ...filledValues, ...values } };
+  return renderScreen(SeekerOnboardingScreen, {
+    storedItems: { [DRAFT_KEY]: JSON.stringify(draft) },
+    services,
+    routes: {
+      'GET /skills': { items: [] },
+      'GET /jobs/histogram': buildHistogram(),
+      'PUT /profile': buildProfile(),
+      ...routes,
+    },
+  });
+}
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function listRequests(requests, route) {
+  return requests.filter(request => request.route === route);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('names each missing field of the first step', async () => {
+  renderStep('work', { values: emptyProfileForm });
+
+  await press('Continue');
+
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(screen.getByText(/at least one skill/)).toBeOnTheScreen();
+  expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['18.5', /whole rupees only/],
+  ['-500', /cannot be negative/],
+])('names the cause for the salary %s', async (salary, message) => {
+  renderStep('work', { values: { expected_salary: salary } });
+
+  await press('Continue');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a refused referral code keeps the first step open', async () => {
+  renderStep('work', {
+    values: { referrer_code: 'AAAAAAAA' },
+    routes: {
+      'POST /referral-codes/check': refuse(422, 'Unknown code.', 'code'),
+    },
+  });
+
+  await press('Continue');
+
+  expect(await screen.findByText('Unknown code.')).toBeOnTheScreen();
+  expect(screen.getByText(WORK_TITLE)).toBeOnTheScreen();
+});
+
+test('a lost connection during the code check does not block the step', async () => {
+  renderStep('work', {
+    values: { referrer_code: 'K7M4QX2P' },
+    routes: {
+      'POST /referral-codes/check': () =>
+        Promise.reject(new Error('network failure')),
+    },
+  });
+
+  await press('Continue');
+
+  expect(await screen.findByText(HOME_TITLE)).toBeOnTheScreen();
+});
+
+test('fills in the referral code of the link that opened the app', async () => {
+  const links = {
+    ...defaultServices.links,
+    getInitialUrl: async () => 'aaspaas://r/K7M4QX2P',
+  };
+
+  renderStep('work', { services: { links } });
+
+  expect(await screen.findByLabelText('Referral code')).toHaveDisplayValue(
+    'K7M4QX2P',
+  );
+});
+
+test('Android Back returns to the previous step', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderStep('work');
+  await press('Continue');
+  await screen.findByText(HOME_TITLE);
+
+  const pressBack = addListener.mock.lastCall[1];
+  await act(async () => pressBack());
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Priya Kale');
+});
+
+test('dragging the slider updates the count without a request', async () => {
+  const { requests } = renderStep('travel');
+  await screen.findByText('Show 30 jobs');
+
+  fireEvent(screen.getByLabelText('Distance'), 'valueChange', 4);
+
+  expect(await screen.findByText('Show 12 jobs')).toBeOnTheScreen();
+  expect(listRequests(requests, 'GET /jobs/histogram')).toHaveLength(1);
+});
+
+test('the minutes follow the travel mode', async () => {
+  renderStep('travel');
+  await screen.findByText('up to about 40 min');
+
+  await press('Walk', 'radio');
+
+  expect(screen.getByText('up to about 150 min')).toBeOnTheScreen();
+});
+
+test('saves a hidden profile with a 10 km radius by default', async () => {
+  const { requests } = renderStep('travel');
+
+  await press('Show 30 jobs');
+
+  await waitFor(() =>
+    expect(listRequests(requests, 'PUT /profile')[0].body).toMatchObject({
+      expected_salary: 18000,
+      home_lat: 18.5074,
+      radius_km: 10,
+      discoverable: false,
+    }),
+  );
+});
+
+test('removes the draft once the profile is saved', async () => {
+  const { services } = renderStep('travel');
+
+  await press('Show 30 jobs');
+
+  await waitFor(async () =>
+    expect(await services.storage.getItem(DRAFT_KEY)).toBeNull(),
+  );
+});
+
+test('a skipped home is left out of the profile', async () => {
+  const { requests } = renderStep('home', { values: { home: null } });
+
+  await press('Skip for now');
+  await press('Finish');
+
+  await waitFor(() =>
+    expect(listRequests(requests, 'PUT /profile')).toHaveLength(1),
+  );
+  expect(listRequests(requests, 'PUT /profile')[0].body).not.toHaveProperty(
+    'home_lat',
+  );
+});
+
+test.each([
+  ['email', WORK_TITLE],
+  ['referrer_code', WORK_TITLE],
+  ['home_lat', HOME_TITLE],
+  [undefined, 'How far can you travel?'],
+])('a refusal of the field %s shows on "%s"', async (field, title) => {
+  renderStep('travel', {
+    values: { email: 'priya@', referrer_code: 'AAAAAAAA' },
+    routes: { 'PUT /profile': refuse(422, 'Refused.', field) },
+  });
+
+  await press('Show 30 jobs');
+
+  expect(await screen.findByText('Refused.')).toBeOnTheScreen();
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test('offers to sign out on the first step', async () => {
+  const { services } = renderStep('work', {
+    routes: { 'POST /auth/sign-out': null },
+  });
+  await press('Sign out');
+
+  await userEvent.press(await screen.findByText('Sign out'));
+
+  await waitFor(async () =>
+    expect(await services.tokenStore.getToken()).toBeNull(),
+  );
+});
