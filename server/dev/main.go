@@ -18,6 +18,7 @@ import (
 
 	"aaspaas/dev/devapi"
 	"aaspaas/dev/devconfig"
+	"aaspaas/dev/devdatabase"
 	"aaspaas/dev/fake"
 	"aaspaas/dev/seed"
 	"aaspaas/internal/app"
@@ -47,16 +48,16 @@ func run() error {
 	if host, _, _ := net.SplitHostPort(settings.APIAddress); !isLoopback(host) {
 		return fmt.Errorf("API_ADDRESS %s is not a loopback address; the /dev routes sign anyone in", settings.APIAddress)
 	}
-	if err := checkServices(ctx, settings); err != nil || *isCheckOnly {
+	if err := devdatabase.CheckServices(ctx, settings); err != nil || *isCheckOnly {
 		return err
 	}
 	if *isTemporary {
-		if settings, err = isolateSettings(settings); err != nil {
+		if settings, err = devdatabase.IsolateSettings(settings); err != nil {
 			return err
 		}
-		defer dropDatabase(settings.DatabaseURL)
+		defer devdatabase.Drop(settings.DatabaseURL)
 	}
-	if err := prepareDatabase(ctx, settings.DatabaseURL); err != nil {
+	if err := devdatabase.Prepare(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
 

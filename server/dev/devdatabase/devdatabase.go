@@ -1,4 +1,5 @@
-package main
+// Package devdatabase creates and drops the databases of the dev server and the benchmark.
+package devdatabase
 
 import (
 	"context"
@@ -24,8 +25,8 @@ const (
 	duplicateDatabaseCode = "42P04"
 )
 
-// checkServices returns a one-line error that names the setting of an unreachable service.
-func checkServices(ctx context.Context, settings config.Config) error {
+// CheckServices returns a one-line error that names the setting of an unreachable service.
+func CheckServices(ctx context.Context, settings config.Config) error {
 	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	if err := executeOnServer(ctx, settings.DatabaseURL, func(string) string { return "SELECT 1" }); err != nil {
@@ -49,8 +50,8 @@ func describeUnreachable(serviceName, settingName string, cause error) error {
 	return fmt.Errorf("cannot reach %s: start it or set %s (%s)", serviceName, settingName, oneLineCause)
 }
 
-// isolateSettings replaces the database name and the Redis namespace with a random one.
-func isolateSettings(settings config.Config) (config.Config, error) {
+// IsolateSettings replaces the database name and the Redis namespace with a random one.
+func IsolateSettings(settings config.Config) (config.Config, error) {
 	address, err := url.Parse(settings.DatabaseURL)
 	if err != nil {
 		return settings, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -61,8 +62,8 @@ func isolateSettings(settings config.Config) (config.Config, error) {
 	return settings, nil
 }
 
-// prepareDatabase creates the database if it is absent, and migrates it.
-func prepareDatabase(ctx context.Context, databaseURL string) error {
+// Prepare creates the database if it is absent, and migrates it.
+func Prepare(ctx context.Context, databaseURL string) error {
 	err := executeOnServer(ctx, databaseURL, func(name string) string { return "CREATE DATABASE " + name })
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
 	if isPresent := isPostgresError && postgresError.Code == duplicateDatabaseCode; err != nil && !isPresent {
@@ -71,8 +72,9 @@ func prepareDatabase(ctx context.Context, databaseURL string) error {
 	return database.Migrate(databaseURL)
 }
 
-func dropDatabase(databaseURL string) {
-	err := executeOnServer(context.Background(), databaseURL, func(name string) string { return "DROP DATABASE " + name + " WITH (FORCE)" })
+// Drop removes the database if it exists, and logs a failure.
+func Drop(databaseURL string) {
+	err := executeOnServer(context.Background(), databaseURL, func(name string) string { return "DROP DATABASE IF EXISTS " + name + " WITH (FORCE)" })
 	if err != nil {
 		slog.Error("drop temporary database", "error", err)
 	}
