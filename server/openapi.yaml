@@ -1082,6 +1082,16 @@ paths:
       responses:
         '204': { description: Done }
         default: { $ref: '#/components/responses/Error' }
+  /ready:
+    get:
+      operationId: getReadiness
+      tags: [operations]
+      summary: Check that the replica can reach PostgreSQL
+      x-access: public
+      security: []
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth:

@@ -19,12 +19,13 @@ import (
 	"aaspaas/internal/mail"
 	"aaspaas/internal/payoutgateway"
 	"aaspaas/internal/sms"
+	"aaspaas/internal/telemetry"
 )
 
 var errUsage = errors.New("usage: aaspaas serve | migrate")
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	slog.SetDefault(telemetry.NewLogger(os.Stderr))
 	if err := run(os.Args[1:]); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

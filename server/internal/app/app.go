@@ -59,6 +59,7 @@ func New(ctx context.Context, settings config.Config, adapters Adapters) (*App, 
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
+	redisOptions.ContextTimeoutEnabled = true
 	db, err := database.Open(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return nil, err
@@ -102,6 +103,7 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 	mailer := &mail.Service{DB: db, Clock: appClock, Sender: adapters.MailSender, PublicURL: a.Config.PublicURL}
 	a.Services = &httpapi.Server{
 		Config:        a.Config,
+		DB:            db,
 		Limiter:       ratelimit.New(a.Redis, a.Config.RedisNamespace),
 		Auth:          &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
 		Gazetteer:     places,

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -17,6 +18,7 @@ const shutdownTimeout = 20 * time.Second
 // Serve runs until ctx ends or a part fails, then finishes the requests in progress.
 func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return listen(ctx, "METRICS_ADDRESS", a.Config.MetricsAddress, promhttp.Handler()) })
 	if a.Config.RunAPI {
 		group.Go(func() error { a.Services.Live.Run(ctx); return nil })
 		group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })

@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -22,12 +23,15 @@ type Config struct {
 
 	APIAddress        string `env:"API_ADDRESS" envDefault:"127.0.0.1:8080"`
 	BackofficeAddress string `env:"BACKOFFICE_ADDRESS" envDefault:"127.0.0.1:8090"`
+	MetricsAddress    string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
 	PublicURL         string `env:"PUBLIC_URL,notEmpty"`
 
 	// TokenKey signs sessions and codes. Replacing it signs everyone out.
 	TokenKey string `env:"TOKEN_KEY,notEmpty"`
 	// DataKey protects stored data. Replacing it makes that data unreadable.
 	DataKey string `env:"DATA_KEY,notEmpty"`
+
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 
 	OtpsPerAddressPerHour       int `env:"OTPS_PER_ADDRESS_PER_HOUR" envDefault:"600"`
 	RequestsPerAddressPerMinute int `env:"REQUESTS_PER_ADDRESS_PER_MINUTE" envDefault:"30000"`

@@ -15,6 +15,7 @@ import (
 	"aaspaas/internal/auth"
 	"aaspaas/internal/company"
 	"aaspaas/internal/config"
+	"aaspaas/internal/database"
 	"aaspaas/internal/feed"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/invite"
@@ -26,6 +27,7 @@ import (
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
 	"aaspaas/internal/talent"
+	"aaspaas/internal/telemetry"
 	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
 )
@@ -35,6 +37,7 @@ type Server struct {
 	api.StrictServerInterface
 
 	Config        config.Config
+	DB            *database.DB
 	Limiter       *ratelimit.Limiter
 	Auth          *auth.Service
 	Gazetteer     *gazetteer.Gazetteer
@@ -73,5 +76,5 @@ func NewHandler(server *Server, mux *http.ServeMux) (http.Handler, error) {
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		WriteError(w, r, apperr.NotFound("route_not_found"))
 	})
-	return gzhttp.GzipHandler(addRequestContext(logRequests(recoverPanics(mux)))), nil
+	return gzhttp.GzipHandler(server.addRequestContext(telemetry.Observe(recoverPanics(mux)))), nil
 }

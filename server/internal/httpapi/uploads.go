@@ -13,7 +13,7 @@ import (
 )
 
 func (s *Server) GetUpload(ctx context.Context, request api.GetUploadRequestObject) (api.GetUploadResponseObject, error) {
-	jpeg, err := upload.Get(ctx, s.Profiles.DB.Queries, request.ID)
+	jpeg, err := upload.Get(ctx, s.DB.Queries, request.ID)
 	if err != nil {
 		return nil, err
 	}
