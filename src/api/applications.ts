@@ -8,8 +8,8 @@ import {
 
 import { readData, useApi } from './client';
 import { invitesKey } from './invites';
-import { updateCachedJobCards } from './jobCardCache';
-import { getJobDetailKey, prefetchJobDetails } from './jobs';
+import { restartJobRequests, updateCachedJobCards } from './jobCardCache';
+import { getJobDetailKey, usePrefetchJobDetails } from './jobs';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { Application, JobDetail } from './schema';
 
@@ -24,6 +24,7 @@ function getApplicationKey(applicationId: string) {
 export function useApplications() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const prefetchDetails = usePrefetchJobDetails();
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...cursorPagingOptions,
@@ -33,11 +34,7 @@ export function useApplications() {
         api.GET('/applications', { params: { query: { cursor } } }),
       );
       page.items.forEach(item => cacheApplication(queryClient, item));
-      prefetchJobDetails(
-        api,
-        queryClient,
-        page.items.map(item => item.job_id),
-      );
+      prefetchDetails(page.items.map(item => item.job_id));
       return page;
     },
   });
@@ -69,6 +66,7 @@ export function useApply(jobId: string) {
     },
     // A refusal can mean that the job has closed, and a timeout that the application exists.
     onSettled() {
+      restartJobRequests(queryClient);
       queryClient.invalidateQueries({ queryKey: getJobDetailKey(jobId) });
       queryClient.invalidateQueries({ queryKey: applicationListKey });
       queryClient.invalidateQueries({ queryKey: invitesKey });

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { readData, useApi } from './client';
+import { usePrefetchJobDetails } from './jobs';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 
 export const invitesKey = ['invites'] as const;
@@ -12,12 +13,18 @@ export const invitesKey = ['invites'] as const;
 /** Lists the unanswered invites of the seeker. useApply accepts one. */
 export function useInvites() {
   const api = useApi();
+  const prefetchDetails = usePrefetchJobDetails();
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...cursorPagingOptions,
     queryKey: invitesKey,
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/invites', { params: { query: { cursor } } })),
+    async queryFn({ pageParam: cursor }) {
+      const page = await readData(
+        api.GET('/invites', { params: { query: { cursor } } }),
+      );
+      prefetchDetails(page.items.map(invite => invite.job_id));
+      return page;
+    },
   });
 }
 

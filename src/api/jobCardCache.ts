@@ -1,5 +1,6 @@
 import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
+import { jobsKey } from './jobs';
 import type { JobCard } from './schema';
 
 type CardChanges = Partial<Pick<JobCard, 'is_saved' | 'has_applied'>>;
@@ -22,6 +23,11 @@ export function updateCachedJobCards(
       });
     }
   }
+}
+
+/** Call after a write: a request that started before it would put the old card back. */
+export function restartJobRequests(queryClient: QueryClient): void {
+  queryClient.invalidateQueries({ queryKey: jobsKey, fetchStatus: 'fetching' });
 }
 
 /** Returns a copy of the JSON value with changes applied to each card of jobId, at any depth. */

@@ -32,7 +32,7 @@ export function useJobFeed(
   search: SearchArea & JobFilters & { sort: JobSort },
 ) {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const prefetchDetails = usePrefetchJobDetails();
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...cursorPagingOptions,
@@ -41,11 +41,7 @@ export function useJobFeed(
       const page = await readData(
         api.GET('/jobs', { params: { query: { ...search, cursor } } }),
       );
-      prefetchJobDetails(
-        api,
-        queryClient,
-        page.items.map(job => job.id),
-      );
+      prefetchDetails(page.items.map(job => job.id));
       return page;
     },
   });
@@ -61,11 +57,15 @@ export function useJobDetail(jobId: string) {
   });
 }
 
-/**
- * Caches the missing and invalidated details of jobIds with one request, so that each opens at once and offline.
- * Never rejects: after a failure, useJobDetail loads the job when it is opened.
- */
-export async function prefetchJobDetails(
+/** Returns a function that caches the details of a page of jobs, so that each opens at once and offline. */
+export function usePrefetchJobDetails(): (jobIds: string[]) => void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return jobIds => prefetchJobDetails(api, queryClient, jobIds);
+}
+
+/** Loads the missing and invalidated details in one request. After a failure, useJobDetail loads the job when it is opened. */
+async function prefetchJobDetails(
   api: ApiClient,
   queryClient: QueryClient,
   jobIds: string[],

@@ -5,15 +5,15 @@ import {
 } from '@tanstack/react-query';
 
 import { readData, useApi } from './client';
-import { updateCachedJobCards } from './jobCardCache';
-import { jobsKey, prefetchJobDetails } from './jobs';
+import { restartJobRequests, updateCachedJobCards } from './jobCardCache';
+import { jobsKey, usePrefetchJobDetails } from './jobs';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 
 const savedJobsKey = [...jobsKey, 'saved'] as const;
 
 export function useSavedJobs() {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const prefetchDetails = usePrefetchJobDetails();
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...cursorPagingOptions,
@@ -22,11 +22,7 @@ export function useSavedJobs() {
       const page = await readData(
         api.GET('/saved-jobs', { params: { query: { cursor } } }),
       );
-      prefetchJobDetails(
-        api,
-        queryClient,
-        page.items.map(job => job.id),
-      );
+      prefetchDetails(page.items.map(job => job.id));
       return page;
     },
   });
@@ -54,6 +50,7 @@ export function useSetJobSaved(jobId: string) {
         updateCachedJobCards(queryClient, jobId, {
           is_saved: error ? !isSaved : isSaved,
         });
+        restartJobRequests(queryClient);
         queryClient.invalidateQueries({ queryKey: savedJobsKey });
       }
     },

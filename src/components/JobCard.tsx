@@ -156,7 +156,7 @@ function JobBadges({ job }: { job: JobCardContent }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
   salary: { fontSize: 15 },
   commute: {
     paddingHorizontal: 10,
@@ -166,5 +166,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   locality: { flex: 1 },
   besideAction: { marginRight: sizes.touchTarget - spacing.sm },
-  action: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
+  action: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

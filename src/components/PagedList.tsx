@@ -3,7 +3,13 @@ import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -41,11 +47,18 @@ export function PagedList<Item>({
     return [...new Map(allItems.map(item => [getKey(item), item])).values()];
   }, [query.data, getKey]);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
+  // The end can be reached during a refresh, so the next page waits for that request.
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const { hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } =
+    query;
+  useEffect(() => {
+    if (isAtEnd && fetchStatus === 'idle') {
+      setIsAtEnd(false);
+      if (hasNextPage && !isFetchNextPageError) {
+        fetchNextPage();
+      }
     }
-  }
+  }, [isAtEnd, fetchStatus, hasNextPage, isFetchNextPageError, fetchNextPage]);
 
   return (
     <QueryView query={query} skeleton={skeleton}>
@@ -67,7 +80,7 @@ export function PagedList<Item>({
             }
             ListFooterComponent={<NextPageStatus query={query} />}
             refreshControl={refreshControl}
-            onEndReached={loadNextPage}
+            onEndReached={() => setIsAtEnd(true)}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApplications } from '../api/applications';
 import { useInvites } from '../api/invites';
+import { useSavedJobs } from '../api/savedJobs';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { JobsScreen } from '../screens/jobs/feed/JobsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -15,8 +16,9 @@ const Tabs = createBottomTabNavigator<SeekerTabParams>();
 export function SeekerTabs() {
   const { t } = useTranslation();
   const inviteCount = useInvites().data?.pages[0].total_count;
-  // Loaded here so that the applications are available offline even if their tab was never opened.
+  // Loaded here so that they are available offline even if their tab was never opened.
   useApplications();
+  useSavedJobs();
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
+import { useAfterHidden } from '../../../components/useAfterHidden';
 
 const TOPICS = [
   { name: 'distance', icon: 'map-marker-distance' },
@@ -23,31 +23,18 @@ interface EstimateSheetProps {
 export function EstimateSheet({ isVisible, onClose }: EstimateSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shouldEditTravel = useRef(false);
-
-  function requestEditTravel() {
-    shouldEditTravel.current = true;
-    onClose();
-  }
-
-  function openRequestedScreen() {
-    if (shouldEditTravel.current) {
-      shouldEditTravel.current = false;
-      navigation.navigate('EditTravel');
-    }
-  }
-
+  const { closeThen, onHidden } = useAfterHidden(onClose);
   return (
     <Sheet
       title={t('jobs:estimate.title')}
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={openRequestedScreen}
+      onHidden={onHidden}
       footer={
         <Button
           variant="secondary"
           label={t('jobs:estimate.editTravel')}
-          onPress={requestEditTravel}
+          onPress={() => closeThen(() => navigation.navigate('EditTravel'))}
         />
       }
     >

@@ -19,7 +19,7 @@ import type { Position } from '../../../utils/geo';
 import { SaveJobButton } from '../SaveJobButton';
 import { ShareJobButton } from './ShareJobButton';
 
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = 200;
 
 /** The scroll offsets between which the toolbar turns opaque. */
 const FADE_OFFSETS = [60, 130];
@@ -75,7 +75,7 @@ export function MapLayout({
         <CommuteMap
           home={home}
           workplace={{ lat: job.lat, lng: job.lng }}
-          topInset={topInset + spacing.xl}
+          topInset={topInset + spacing.xxxl}
           style={{ height: topInset + MAP_HEIGHT }}
         />
         <Column gap="md" style={styles.content}>

@@ -50,7 +50,11 @@ function EmptyRadius({ area }: Pick<EmptyFeedProps, 'area'>) {
     >
       {canWiden && <WidenButton radiusKm={widerKm} />}
       {nearestKm > widerKm && (
-        <WidenButton variant="text" radiusKm={Math.ceil(nearestKm)} />
+        <WidenButton
+          variant="text"
+          label={t('jobs:empty.widenToNearest')}
+          radiusKm={Math.ceil(nearestKm)}
+        />
       )}
       <Button
         variant={canWiden ? 'text' : 'primary'}
@@ -125,14 +129,15 @@ function NoMatches({ area, filters, onClearFilters }: EmptyFeedProps) {
 function WidenButton({
   radiusKm,
   variant,
-}: Pick<ButtonProps, 'variant'> & { radiusKm: number }) {
+  label,
+}: Partial<Pick<ButtonProps, 'variant' | 'label'>> & { radiusKm: number }) {
   const { t } = useTranslation();
   const toast = useToast();
   const updateProfile = useUpdateProfile();
   return (
     <WriteButton
       variant={variant}
-      label={t('jobs:empty.widen', { radius: radiusKm })}
+      label={label ?? t('jobs:empty.widen', { radius: radiusKm })}
       isBusy={updateProfile.isPending}
       onPress={() =>
         updateProfile.mutate(

@@ -103,8 +103,7 @@ export function FeedToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

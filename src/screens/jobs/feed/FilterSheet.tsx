@@ -11,6 +11,7 @@ import type { TravelMode } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ErrorMessage, Field } from '../../../components/Field';
+import { PresetChips } from '../../../components/PresetChips';
 import { RadiusControl } from '../../../components/RadiusControl';
 import { Sheet } from '../../../components/Sheet';
 import { Row } from '../../../components/Stack';
@@ -18,7 +19,7 @@ import { WriteButton } from '../../../components/WriteButton';
 import { formatNumber, formatRupees } from '../../../utils/format';
 import { toggleJobType } from './filters';
 
-const MIN_SALARY_OPTIONS = [undefined, 10_000, 15_000, 20_000, 30_000, 50_000];
+const MIN_SALARY_PRESETS = [0, 10_000, 15_000, 20_000, 30_000, 50_000];
 
 interface FilterSheetProps {
   isVisible: boolean;
@@ -134,17 +135,14 @@ export function FilterSheet({
         </Row>
       </Field>
       <Field label={t('jobs:filters.minSalary')}>
-        <Row isWrapping role="radiogroup">
-          {MIN_SALARY_OPTIONS.map(amount => (
-            <Chip
-              key={amount ?? 0}
-              role="radio"
-              label={amount ? formatRupees(amount) : t('jobs:filters.any')}
-              isSelected={amount === draft.min_salary}
-              onPress={() => updateDraft({ min_salary: amount })}
-            />
-          ))}
-        </Row>
+        <PresetChips
+          presets={MIN_SALARY_PRESETS}
+          value={draft.min_salary ?? 0}
+          formatValue={amount =>
+            amount ? formatRupees(amount) : t('jobs:filters.any')
+          }
+          onSelect={amount => updateDraft({ min_salary: amount || undefined })}
+        />
       </Field>
     </Sheet>
   );

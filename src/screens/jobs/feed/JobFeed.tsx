@@ -26,7 +26,7 @@ interface JobFeedProps {
 }
 
 export function JobFeed({ profile, home }: JobFeedProps) {
-  const { search, setSearch, updateSearch, loadedSearch, setLoadedSearch } =
+  const { search, setSearch, updateSearch, previousSearch, setLoadedSearch } =
     useJobSearch();
   const [view, setView] = useState<FeedView>('list');
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
@@ -43,8 +43,8 @@ export function JobFeed({ profile, home }: JobFeedProps) {
   }, [isLoaded, search, setLoadedSearch]);
 
   function renderResults() {
-    if (!isLoaded && feed.isPaused && loadedSearch && loadedSearch !== search) {
-      return <OfflineSearch onGoBack={() => setSearch(loadedSearch)} />;
+    if (!isLoaded && feed.isPaused && previousSearch) {
+      return <OfflineSearch onGoBack={() => setSearch(previousSearch)} />;
     }
     if (view === 'map' && totalCount !== 0) {
       return <JobMap area={area} filters={filters} />;

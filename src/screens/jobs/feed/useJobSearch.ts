@@ -1,3 +1,5 @@
+import { hashKey } from '@tanstack/react-query';
+
 import type { JobFilters } from '../../../api/jobs';
 import type { JobSort } from '../../../api/schema';
 import { useCachedState } from '../../../api/useCachedState';
@@ -21,7 +23,9 @@ export function useJobSearch() {
     setSearch,
     updateSearch: (changes: Partial<JobSearch>) =>
       setSearch({ ...search, ...changes }),
-    loadedSearch,
+    /** The search to return to when this one cannot load. */
+    previousSearch:
+      hashKey([loadedSearch]) === hashKey([search]) ? undefined : loadedSearch,
     setLoadedSearch,
   };
 }
