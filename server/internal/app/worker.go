@@ -11,11 +11,11 @@ import (
 func (a *App) newWorker() *worker.Worker {
 	services := a.Services
 	return &worker.Worker{
-		DB: a.DB, Redis: a.Redis, Namespace: a.Config.RedisNamespace,
+		DB: a.DB, Redis: a.Redis, Namespace: a.Config.RedisNamespace, Interval: a.Config.SweepInterval,
 		Sweeps: []worker.Sweep{
 			{Name: "delete expired sessions", Schedule: "@hourly", Run: services.Auth.DeleteExpired},
-			{Name: "credit referral rewards", Schedule: "@every 1m", Run: services.Wallets.CreditDueRewards},
-			{Name: "remind of interviews", Schedule: "@every 1m", Run: services.Notifications.RemindOfInterviews},
+			{Name: "credit referral rewards", Run: services.Wallets.CreditDueRewards},
+			{Name: "remind of interviews", Run: services.Notifications.RemindOfInterviews},
 			{Name: "delete expired notifications", Schedule: "@hourly", Run: services.Notifications.DeleteExpired},
 			{Name: "delete expired confirmation links", Schedule: "@hourly", Run: services.Mail.DeleteExpired},
 		},

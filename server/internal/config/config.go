@@ -5,11 +5,15 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minKeyLength = 32
+const (
+	minKeyLength     = 32
+	minSweepInterval = 2 * time.Second
+)
 
 // Config holds the settings that every entry point needs. docs/operations.md describes each.
 type Config struct {
@@ -20,6 +24,8 @@ type Config struct {
 
 	RunAPI    bool `env:"RUN_API" envDefault:"true"`
 	RunWorker bool `env:"RUN_WORKER" envDefault:"true"`
+	// SweepInterval is how soon due work starts, and how soon a lost or failed task runs again.
+	SweepInterval time.Duration `env:"SWEEP_INTERVAL" envDefault:"1m"`
 
 	APIAddress        string `env:"API_ADDRESS" envDefault:"127.0.0.1:8080"`
 	BackofficeAddress string `env:"BACKOFFICE_ADDRESS" envDefault:"127.0.0.1:8090"`
@@ -51,6 +57,9 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	if !settings.RunAPI && !settings.RunWorker {
 		return Config{}, errors.New("RUN_API and RUN_WORKER must not both be false")
+	}
+	if settings.SweepInterval < minSweepInterval {
+		return Config{}, fmt.Errorf("SWEEP_INTERVAL must be at least %s", minSweepInterval)
 	}
 	return settings, nil
 }

@@ -1,6 +1,7 @@
 package worker
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -18,11 +19,9 @@ import (
 )
 
 const (
-	concurrency       = 4
-	pollInterval      = 250 * time.Millisecond
-	taskTimeout       = 5 * time.Minute
-	deduplicationTime = 50 * time.Second // Below the period of recoverySchedule, so a failed task is enqueued again.
-	recoverySchedule  = "@every 1m"
+	concurrency  = 4
+	pollInterval = 250 * time.Millisecond
+	taskTimeout  = 5 * time.Minute
 )
 
 // Run processes tasks and runs the sweeps until ctx ends, then waits for the work in progress.
@@ -51,9 +50,10 @@ func (w *Worker) Run(ctx context.Context) error {
 func (w *Worker) newScheduler(ctx context.Context) (*cron.Cron, error) {
 	logger := cron.PrintfLogger(slog.NewLogLogger(slog.Default().Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithLocation(clock.IST), cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)))
-	recovery := Sweep{Name: "enqueue due rows", Schedule: recoverySchedule, Run: w.enqueueDueRows}
+	recovery := Sweep{Name: "enqueue due rows", Run: w.enqueueDueRows}
 	for _, sweep := range append([]Sweep{recovery}, w.Sweeps...) {
-		if _, err := scheduler.AddFunc(sweep.Schedule, func() { logFailure(ctx, sweep.Name, sweep.Run(ctx)) }); err != nil {
+		schedule := cmp.Or(sweep.Schedule, "@every "+w.Interval.String())
+		if _, err := scheduler.AddFunc(schedule, func() { logFailure(ctx, sweep.Name, sweep.Run(ctx)) }); err != nil {
 			return nil, fmt.Errorf("schedule sweep %s: %w", sweep.Name, err)
 		}
 	}
@@ -104,9 +104,10 @@ func (w *Worker) enqueuePayload(ctx context.Context, payload []byte) error {
 }
 
 // enqueue drops a duplicate, because every worker process receives the same tasks from PostgreSQL.
+// It remembers a task for less than Interval, so that a failed one is enqueued again.
 func (w *Worker) enqueue(ctx context.Context, task queue.Task) error {
 	_, err := asynq.NewClientFromRedisClient(w.Redis).EnqueueContext(ctx, asynq.NewTask(string(task.Type), task.RowID[:]),
-		asynq.Queue(w.getQueueName(task.Type)), asynq.Unique(deduplicationTime), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+		asynq.Queue(w.getQueueName(task.Type)), asynq.Unique(w.Interval/2), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
 	if errors.Is(err, asynq.ErrDuplicateTask) {
 		return nil
 	}

@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -19,7 +20,7 @@ type Processor struct {
 	TaskType queue.TaskType
 	// Process must be safe to repeat, also in parallel, and must succeed on a row that is no longer due.
 	Process func(ctx context.Context, rowID uuid.UUID) error
-	// ListDue returns the rows that still need Process. They are enqueued every minute, which is also the retry.
+	// ListDue returns the rows that still need Process. They are enqueued every Worker.Interval, which is also the retry.
 	ListDue func(ctx context.Context) ([]uuid.UUID, error)
 }
 
@@ -27,7 +28,7 @@ type Processor struct {
 // so Run must handle everything that is due, under row locks.
 type Sweep struct {
 	Name string
-	// Schedule is a cron expression in IST, such as "@every 1m" or "@hourly".
+	// Schedule is a cron expression in IST, such as "@hourly". Empty means every Worker.Interval.
 	Schedule string
 	Run      func(ctx context.Context) error
 }
@@ -38,6 +39,7 @@ type Worker struct {
 	Redis *redis.Client
 	// Namespace prefixes the queue names.
 	Namespace  string
+	Interval   time.Duration
 	Processors []Processor
 	Sweeps     []Sweep
 }
