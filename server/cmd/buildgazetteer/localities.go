@@ -21,7 +21,7 @@ const (
 	maxLocalityImportance = 60
 	localityRadiusKm      = 4
 	// A locality takes the point of a town or office of its name within this distance of its PIN.
-	sameNameTownKm   = 6
+	sameNameTownKm   = 4
 	sameNameOfficeKm = 3
 )
 

@@ -23,6 +23,7 @@ var (
 	// institutionPattern matches initials and the words of offices named for an institution.
 	institutionPattern = regexp.MustCompile(`(?i)\b[a-z]{1,2}\b|[0-9.]|\b[^aeiouy ]+\b|\b(college|school|univ\w*|court|office|factory|` +
 		`camp|station|rly|railway|bhawan|bhavan|project|works|mills?|hospital|institute|campus|collectorate|air|ltd|estate|bazar|road|town)\b`)
+	localitySuffixPattern = regexp.MustCompile(`^\w+ (Nagar|Vihar|Peth|Bagh|Puram|Layout|Enclave|Ganj|Gaon|Pura|Wadi)$`)
 	// aliasPattern keeps capitalised Latin names, Devanagari and Kannada. The source's lower-case names are machine-made.
 	aliasPattern = regexp.MustCompile(`^(\p{Lu}\p{Ll}[\p{Latin} -]+|[\p{Devanagari}\p{Kannada} ]+)$`)
 )
@@ -78,6 +79,13 @@ func removeDiacritics(name string) string {
 		return character
 	}, norm.NFD.String(name))
 }
+
+// isLocalityName is true for a single word, or a name that ends as those of residential areas do.
+func isLocalityName(name string) bool {
+	return !strings.Contains(name, " ") && len(name) > 5 || localitySuffixPattern.MatchString(name)
+}
+
+func isLatin(name string) bool { return unicode.Is(unicode.Latin, []rune(name)[0]) }
 
 func selectAliases(names []string) []string {
 	return slices.DeleteFunc(names, func(name string) bool { return len(name) < 4 || !aliasPattern.MatchString(name) })

@@ -27,10 +27,10 @@ func buildOffices(sources *sources, pins *pinIndex) []*place {
 			name: removeCityName(name, pin.region), point: pin.point, region: pin.region, pin: pin,
 			kind: dataset.Village, importance: getOfficeImportance(office), isApproximate: true,
 		}
-		if pin.trustedPoints[office.getPoint()] && geo.MeasureKm(office.getPoint(), pin.point) <= pin.radiusKm {
+		if pins.isPlausible(pin.code, office.getPoint()) && geo.MeasureKm(office.getPoint(), pin.point) <= pin.radiusKm {
 			current.point, current.isApproximate = office.getPoint(), false
 		}
-		if institutionPattern.MatchString(name) || pin.region.City != "" && !office.isBranch() {
+		if institutionPattern.MatchString(current.name) || pin.region.City != "" && !office.isBranch() && !isLocalityName(current.name) {
 			current.kind = dataset.Office
 		}
 		// Brackets hold either the locality of an institution, or a district that tells equal names apart.
@@ -46,7 +46,7 @@ func buildOffices(sources *sources, pins *pinIndex) []*place {
 
 func getOfficeImportance(office office) float64 {
 	switch {
-	case office.Type == "":
+	case office.isOlder():
 		return olderOfficeImportance
 	case office.isBranch():
 		return branchOfficeImportance
@@ -60,7 +60,7 @@ func removeCityName(name string, region dataset.Region) string {
 	if region.City == "" {
 		return name
 	}
-	if sector, isSector := strings.CutPrefix(name, region.City+" Sector"); isSector {
+	if sector, isSector := strings.CutPrefix(name, region.City+" Sector"); isSector && sector != "" {
 		return "Sector" + sector
 	}
 	if shortened := strings.TrimSuffix(name, " "+region.City); strings.Contains(shortened, " ") {

@@ -18,6 +18,7 @@ const (
 	districtImportance = 35
 	stateImportance    = 90
 	minPinRadiusKm     = 5
+	pinCentreKm        = 2.5
 )
 
 type place struct {
@@ -73,27 +74,29 @@ func (p *place) isDuplicateOf(kept *place) bool {
 	if kept.importance >= dataset.MinProminentImportance {
 		limitKm *= 2
 	}
-	return p.pin != nil && p.pin == kept.pin || geo.MeasureKm(p.point, kept.point) <= limitKm
+	isOfficeOfTown := kept.kind == dataset.Town && p.importance == otherOfficeImportance && p.region.District == kept.region.District
+	return isOfficeOfTown || p.pin != nil && p.pin == kept.pin || geo.MeasureKm(p.point, kept.point) <= limitKm
 }
 
-// buildPinPlaces names each PIN for the first of its localities, or else for the town or office that heads it.
 func buildPinPlaces(pins *pinIndex, places []*place) []*place {
 	placesByPin := groupBy(places, func(p *place) *pin { return p.pin })
 	var pinPlaces []*place
 	for _, pin := range pins.sorted {
 		current := &place{point: pin.point, region: pin.region, pin: pin, kind: dataset.Pin, radiusKm: max(minPinRadiusKm, pin.radiusKm)}
-		if members := placesByPin[pin]; len(members) > 0 && members[0].kind == dataset.Locality {
-			current.name = members[0].name
-		} else {
-			current.name = findHeadOfficeName(pin)
-		}
+		current.name = findPinName(pin, placesByPin[pin])
 		pinPlaces = append(pinPlaces, current)
 	}
 	return pinPlaces
 }
 
-func findHeadOfficeName(pin *pin) string {
-	bestName, bestRank := pin.code, -1
+// findPinName returns the first central locality among members, or else the office that heads the PIN.
+func findPinName(pin *pin, members []*place) string {
+	for _, member := range members {
+		if member.kind == dataset.Locality && geo.MeasureKm(member.point, pin.point) <= pinCentreKm {
+			return member.name
+		}
+	}
+	bestName, bestRank := cmp.Or(pin.region.City, pin.region.District, pin.region.State), -1
 	for _, office := range pin.offices {
 		name, _ := cleanOfficeName(office.Name)
 		rank := map[string]int{"HO": 4, "PO": 2}[office.Type]
@@ -104,7 +107,7 @@ func findHeadOfficeName(pin *pin) string {
 			bestName, bestRank = name, rank
 		}
 	}
-	return bestName
+	return removeCityName(bestName, pin.region)
 }
 
 // buildRegionPlaces returns each district and state, at its most important place.

@@ -51,6 +51,9 @@ const (
 
 func (o office) isBranch() bool { return o.Type == "BO" }
 
+// isOlder is true for an office of the older list, which has only a name and a PIN.
+func (o office) isOlder() bool { return o.Type == "" }
+
 // getPoint returns the office's point, with a swapped pair corrected.
 func (o office) getPoint() geo.Point {
 	return geo.Point{Lat: min(o.Lat, o.Lng), Lng: max(o.Lat, o.Lng)}

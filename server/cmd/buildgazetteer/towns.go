@@ -10,6 +10,7 @@ import (
 	"strings"
 
 	"aaspaas/internal/gazetteer/dataset"
+	"aaspaas/internal/gazetteer/placename"
 	"aaspaas/internal/geo"
 )
 
@@ -66,7 +67,7 @@ func buildTowns(towns []town, cities []*city, pins *pinIndex) ([]*place, error) 
 		towns = slices.DeleteFunc(towns, func(other town) bool {
 			isSame := slices.Contains(city.names, other.name) && geo.MeasureKm(other.point, centre.point) < 2*sameTownKm
 			if isSame {
-				merged.aliases = append(merged.aliases, other.aliases...)
+				merged.aliases = append(merged.aliases, slices.DeleteFunc(slices.Clone(other.aliases), isLatin)...)
 			}
 			if isSame && other.name == merged.name && geo.MeasureKm(other.point, centre.point) < sameTownKm {
 				merged.point = other.point
@@ -76,7 +77,12 @@ func buildTowns(towns []town, cities []*city, pins *pinIndex) ([]*place, error) 
 		city.point = merged.point
 		places = append(places, createTown(merged, centre.region))
 	}
+	townsByKey := groupBy(towns, town.computeKey)
 	for _, town := range towns {
+		// The source lists the name of a district's main town among the aliases of its smaller ones.
+		town.aliases = slices.DeleteFunc(slices.Clone(town.aliases), func(alias string) bool {
+			return slices.ContainsFunc(townsByKey[placename.ComputeKey(alias)], town.isSmallerThan)
+		})
 		nearest := pins.findNearest(town.point, 40)
 		town.population = min(cmp.Or(town.population, defaultPopulation), estimateMaxPopulation(town, nearest))
 		current := createTown(town, findTownRegion(town, nearest))
@@ -89,6 +95,10 @@ func buildTowns(towns []town, cities []*city, pins *pinIndex) ([]*place, error) 
 	slices.SortStableFunc(places, func(a, b *place) int { return cmp.Compare(b.importance, a.importance) })
 	return places, nil
 }
+
+func (t town) computeKey() string { return placename.ComputeKey(t.name) }
+
+func (t town) isSmallerThan(other town) bool { return t.population < other.population }
 
 func createTown(town town, region dataset.Region) *place {
 	if town.population >= minCityPopulation && !town.isSuburb {
@@ -119,7 +129,7 @@ func estimateMaxPopulation(town town, nearest []*pin) int {
 	officeCount := 1
 	for _, pin := range nearest {
 		for _, office := range pin.offices {
-			if !office.isBranch() && geo.MeasureKm(town.point, pin.point) < sameTownKm {
+			if !office.isBranch() && !office.isOlder() && geo.MeasureKm(town.point, pin.point) < sameTownKm {
 				officeCount++
 			}
 		}

@@ -1,6 +1,7 @@
 package gazetteer
 
 import (
+	"slices"
 	"sort"
 	"strings"
 
@@ -30,15 +31,35 @@ type match struct {
 	quality float64
 }
 
+// isCertain is true for the exact name of a well-known place.
+func (m match) isCertain() bool { return m.quality == 1 && isProminent(m.entry) }
+
+// matchQuery returns the matches of each phrase, except a phrase that is only a part of a
+// well-known name, as "Mumbai" is of "Navi Mumbai".
+func (g *Gazetteer) matchQuery(query query) [][]match {
+	var matchesByPhrase [][]match
+	var certainNames []wordSet
+	for index := range query.phrases {
+		phrase := &query.phrases[index]
+		if slices.ContainsFunc(certainNames, func(name wordSet) bool { return name.contains(phrase.words) }) {
+			continue
+		}
+		matches := g.findMatches(phrase)
+		if slices.ContainsFunc(matches, match.isCertain) {
+			certainNames = append(certainNames, phrase.words)
+		}
+		matchesByPhrase = append(matchesByPhrase, matches)
+	}
+	return matchesByPhrase
+}
+
 // findMatches returns the entries that phrase names, misspells or starts. It may list a place twice.
 func (g *Gazetteer) findMatches(phrase *phrase) []match {
 	skeleton := placename.ComputeSkeleton(phrase.key)
 	var matches []match
-	hasEqualKey := false
 	add := func(entry *dataset.Entry, quality float64) {
 		if quality > 0 {
 			matches = append(matches, match{entry: entry, phrase: phrase, quality: quality})
-			hasEqualKey = hasEqualKey || quality == 1 && isProminent(entry)
 		}
 	}
 
@@ -58,7 +79,7 @@ func (g *Gazetteer) findMatches(phrase *phrase) []match {
 			}
 		}
 	}
-	if !hasEqualKey && len(phrase.key) >= minTypoLength {
+	if !slices.ContainsFunc(matches, match.isCertain) && len(phrase.key) >= minTypoLength {
 		_, sameInitial := splitBySkeleton(g.prominentEntries, skeleton[:1])
 		for index := range sameInitial {
 			if entry := &sameInitial[index]; isSimilarSkeleton(skeleton, entry.Skeleton, phrase.isLast) {

@@ -14,16 +14,15 @@ const (
 	cellDegrees = 0.1
 	// reverseOffsetKm is added to every distance, so that an office right under the pin can still lose to a locality.
 	reverseOffsetKm = 0.5
-	// firstLocalityZoom is the lowest zoom at which the parts of a city are named.
+	// firstLocalityZoom is the lowest zoom at which localities and villages are named.
 	firstLocalityZoom = 10
-	firstVillageZoom  = 12
 )
 
 // Label is a name to draw on a map.
 type Label struct {
 	Name  string
 	Point geo.Point
-	// Importance is 10 to 20 for a village, 45 to 60 for a locality, and 30 to 100 for a town or city.
+	// Importance is 10 to 20 for a village or minor locality, 45 to 60 for a locality, and 30 to 100 for a town or city.
 	Importance int
 	IsTown     bool
 }
@@ -59,7 +58,7 @@ func (g *Gazetteer) getReverseFactor(entry *dataset.Entry) float64 {
 	case entry.Kind == dataset.Office:
 		return 4
 	case entry.Kind == dataset.Village:
-		return 2
+		return 2.5
 	case entry.Name == g.regions[entry.RegionIndex].City:
 		return 3 // The label of any other place in the city names the city too.
 	default:
@@ -85,14 +84,10 @@ func (g *Gazetteer) ListLabels(bounds geo.Bounds, zoom int) []Label {
 }
 
 func getFirstZoom(entry *dataset.Entry) int {
-	switch entry.Kind {
-	case dataset.Village:
-		return firstVillageZoom
-	case dataset.Locality:
+	if entry.Kind != dataset.Town {
 		return firstLocalityZoom
-	default:
-		return (120 - int(entry.Importance)) / 9 // 10 for the smallest town, 2 for the largest city
 	}
+	return (120 - int(entry.Importance)) / 9 // 10 for the smallest town, 2 for the largest city
 }
 
 func (g *Gazetteer) scanMapped(bounds geo.Bounds) iter.Seq[*dataset.Entry] {

@@ -20,10 +20,12 @@ const (
 var (
 	// landmarkWords start a part of an address that names something beside the place, not the place.
 	landmarkWords = strings.Fields("near nr opp opposite behind beside next")
-	fillerWords   = strings.Fields("india dist district taluka tal tehsil post po pin pincode flat plot house floor room no in at to")
+	// fillerWords need no match, but can be part of a name, as in "Mandi House".
+	fillerWords = strings.Fields("india dist district taluka tal tehsil post po pin pincode flat plot house floor room no in at to")
 	// genericWords occur in many names, and identify no place on their own.
 	genericWords = strings.Fields(`road street lane cross main nagar colony layout sector phase stage block east west north
-		south new old city town market station park garden society apartment apartments building tower village chowk gali`)
+		south new old city town market station park garden society apartment apartments building tower village chowk gali bazar marg mall hotel`)
+	directionInitials = map[string]string{"e": "east", "w": "west"}
 )
 
 // wordSet has one bit for each word of a query.
@@ -40,6 +42,7 @@ type phrase struct {
 }
 
 type query struct {
+	// words holds those that a full match has to explain.
 	words   wordSet
 	phrases []phrase
 }
@@ -50,15 +53,18 @@ type word struct {
 	isLandmark bool
 }
 
-func (s wordSet) count() int      { return bits.OnesCount16(uint16(s)) }
-func (s wordSet) firstIndex() int { return bits.TrailingZeros16(uint16(s)) }
+func (s wordSet) contains(other wordSet) bool { return other&^s == 0 }
+func (s wordSet) count() int                  { return bits.OnesCount16(uint16(s)) }
+func (s wordSet) firstIndex() int             { return bits.TrailingZeros16(uint16(s)) }
 
-// parseQuery lists every phrase of text. No phrase crosses a comma or a landmark word.
+// parseQuery lists every phrase of text, longest first. No phrase crosses a comma or a landmark word.
 func parseQuery(text string) query {
 	words := splitQuery(text)
 	var parsed query
 	for start, first := range words {
-		parsed.words |= 1 << start
+		if len(words) == 1 || !slices.Contains(fillerWords, first.text) {
+			parsed.words |= 1 << start
+		}
 		var texts []string
 		var covered wordSet
 		for end := start; end < min(len(words), start+maxPhraseWords) && words[end].partIndex == first.partIndex; end++ {
@@ -72,6 +78,7 @@ func parseQuery(text string) query {
 			}
 		}
 	}
+	slices.SortStableFunc(parsed.phrases, func(a, b phrase) int { return b.words.count() - a.words.count() })
 	return parsed
 }
 
@@ -82,12 +89,15 @@ func splitQuery(text string) []word {
 		partIndex++
 		isLandmark := false
 		texts := placename.SplitWords(part)
-		for _, text := range texts {
+		for index, text := range texts {
+			if direction, isInitial := directionInitials[text]; isInitial && index > 0 && len(texts[index-1]) > 3 {
+				text = direction // as in "Andheri (W)"
+			}
 			switch {
 			case slices.Contains(landmarkWords, text):
 				partIndex++
 				isLandmark = true
-			case text != "" && (!slices.Contains(fillerWords, text) || len(words) == 0 && len(texts) == 1):
+			default:
 				words = append(words, word{text: text, partIndex: partIndex, isLandmark: isLandmark})
 			}
 		}
@@ -95,11 +105,11 @@ func splitQuery(text string) []word {
 	return words[max(0, len(words)-maxQueryWords):]
 }
 
-// canBeName is false for a house number or a generic word within a longer query.
+// canBeName is false for a house number, a generic word or a filler word within a longer query.
 func canBeName(texts []string, isWholeQuery bool) bool {
 	joined := strings.Join(texts, "")
 	if textinput.IsDigits(joined) {
 		return len(joined) == pinLength || isWholeQuery && len(joined) >= minPinPrefix
 	}
-	return isWholeQuery || !slices.Contains(genericWords, joined)
+	return isWholeQuery || !slices.Contains(genericWords, joined) && !slices.Contains(fillerWords, joined)
 }

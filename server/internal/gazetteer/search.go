@@ -3,66 +3,47 @@ package gazetteer
 import (
 	"cmp"
 	"slices"
-	"strings"
 
 	"aaspaas/internal/gazetteer/dataset"
 	"aaspaas/internal/geo"
 )
 
-// A place scores about 1 for its name, and about 1 for each other phrase that names an area around it.
 const (
-	extraWordWeight  = 0.3  // for each word of a phrase after its first
-	landmarkFactor   = 0.7  // for a name that follows "near"
-	nearbyFactor     = 0.8  // for an area that is close, but is not the place's own city, district or state
-	wholeQueryBonus  = 0.5  // when no word is left unexplained
-	exactNameBonus   = 0.1  // when the name is typed letter for letter
-	importanceWeight = 0.6  // at an importance of 100
-	laterWordPenalty = 0.01 // an address starts with its smallest place
-	otherCityPenalty = 1.0  // when the query names a city that the place is not in
-	biasWeight       = 0.45 // at the bias position; half of it at biasHalfKm
-	biasHalfKm       = 40
 	// maxScoreGap drops results that explain clearly less of the query than the best one.
 	maxScoreGap = 0.9
-)
-
-const (
-	// minCityImportance is that of a town of about 100,000 people.
-	minCityImportance = 58
-	minCityQuality    = 0.8
+	// maxQualityGap keeps "Mysore Road" from standing in for "Mysore".
+	maxQualityGap = 0.2
 	// maxAreasPerPhrase bounds the work for a phrase that starts many names.
 	maxAreasPerPhrase = 6
 )
-
-type result struct {
-	entry           *dataset.Entry
-	score           float64
-	hasUnknownWords bool
-}
 
 // Search returns up to limit places for a name, a PIN code or a full address, best first.
 // Among similar matches, larger places and those near bias, which may be nil, come first.
 func (g *Gazetteer) Search(text string, bias *geo.Point, limit int) []Place {
 	query := parseQuery(text)
-	var matches, areas []match
-	for index := range query.phrases {
-		phraseMatches := g.findMatches(&query.phrases[index])
-		matches = append(matches, phraseMatches...)
-		if query.phrases[index].words != query.words {
-			areas = append(areas, selectAreas(phraseMatches)...)
+	matchesByPhrase := g.matchQuery(query)
+	scorer := scorer{regions: g.regions, words: query.words, bias: bias}
+	for _, matches := range matchesByPhrase {
+		if len(matches) == 0 || matches[0].phrase.words.contains(query.words) {
+			continue // A phrase that is the whole query leaves no name to look for within it.
+		}
+		if areas := selectAreas(matches); len(areas) > 0 {
+			scorer.areasByPhrase = append(scorer.areasByPhrase, areas)
 		}
 	}
-	slices.SortStableFunc(areas, func(a, b match) int { return cmp.Compare(b.computeWeight(), a.computeWeight()) })
-
-	results := make([]result, 0, len(matches))
-	for _, candidate := range matches {
-		if candidate.entry.Kind != dataset.State {
-			results = append(results, g.scoreMatch(candidate, areas, query.words, bias))
+	slices.SortStableFunc(scorer.areasByPhrase, func(a, b []match) int { return cmp.Compare(b[0].computeWeight(), a[0].computeWeight()) })
+	var results []result
+	for _, matches := range matchesByPhrase {
+		for _, candidate := range matches {
+			if candidate.entry.Kind != dataset.State {
+				results = append(results, scorer.scoreMatch(candidate))
+			}
 		}
 	}
 	return g.listBest(results, limit)
 }
 
-// selectAreas returns the best matches of one phrase that other places can lie in.
+// selectAreas returns the closest and largest matches of one phrase that other places can lie in.
 func selectAreas(matches []match) []match {
 	var areas []match
 	for _, candidate := range matches {
@@ -70,65 +51,16 @@ func selectAreas(matches []match) []match {
 			areas = append(areas, candidate)
 		}
 	}
-	rate := func(area match) float64 { return area.quality + float64(area.entry.Importance)/200 }
+	rate := func(area match) float64 {
+		return area.quality + float64(area.entry.Importance)/200 + float64(area.entry.RadiusKm)/1000
+	}
 	slices.SortStableFunc(areas, func(a, b match) int { return cmp.Compare(rate(b), rate(a)) })
-	return areas[:min(len(areas), maxAreasPerPhrase)]
-}
-
-func (m match) computeWeight() float64 {
-	return m.quality * (1 + extraWordWeight*float64(m.phrase.words.count()-1))
-}
-
-func (g *Gazetteer) scoreMatch(candidate match, areas []match, allWords wordSet, bias *geo.Point) result {
-	entry, explained := candidate.entry, candidate.phrase.words
-	score := candidate.computeWeight()
-	if candidate.phrase.isLandmark {
-		score *= landmarkFactor
+	areas = areas[:min(len(areas), maxAreasPerPhrase)]
+	if len(areas) == 0 {
+		return nil
 	}
-	score += importanceWeight*float64(entry.Importance)/100 - laterWordPenalty*float64(explained.firstIndex())
-	if strings.EqualFold(entry.Name, candidate.phrase.text) {
-		score += exactNameBonus
-	}
-	if bias != nil {
-		score += biasWeight / (1 + geo.MeasureKm(*bias, entry.Position.Point())/biasHalfKm)
-	}
-
-	var cityWords wordSet
-	for _, area := range areas {
-		if area.phrase.words&explained != 0 || area.entry.RadiusKm < entry.RadiusKm {
-			continue
-		}
-		if factor := g.rateContainment(area.entry, entry); factor > 0 {
-			score += factor * area.computeWeight()
-			explained |= area.phrase.words
-		} else if area.entry.Kind == dataset.Town && area.entry.Importance >= minCityImportance && area.quality >= minCityQuality {
-			cityWords |= area.phrase.words
-		}
-	}
-	if explained == allWords {
-		score += wholeQueryBonus
-	} else if cityWords&^explained != 0 && explained == candidate.phrase.words {
-		score -= otherCityPenalty
-	}
-	return result{entry: entry, score: score, hasUnknownWords: explained != allWords}
-}
-
-// rateContainment returns 1 when entry belongs to area, nearbyFactor when it is only close, and otherwise 0.
-func (g *Gazetteer) rateContainment(area, entry *dataset.Entry) float64 {
-	areaRegion, region := &g.regions[area.RegionIndex], &g.regions[entry.RegionIndex]
-	isSameState := areaRegion.State == region.State
-	switch {
-	case area.Kind == dataset.State && isSameState,
-		area.Kind == dataset.District && isSameState && area.Name == region.District,
-		area.Kind == dataset.Town && isSameState && area.Name == region.City:
-		return 1
-	case area.Kind == dataset.State, area.Kind == dataset.District:
-		return 0
-	case geo.MeasureKm(area.Position.Point(), entry.Position.Point()) <= float64(area.RadiusKm):
-		return nearbyFactor
-	default:
-		return 0
-	}
+	minQuality := areas[0].quality - maxQualityGap
+	return slices.DeleteFunc(areas, func(area match) bool { return area.quality < minQuality })
 }
 
 // listBest returns the best results, one for each label.
@@ -142,8 +74,10 @@ func (g *Gazetteer) listBest(results []result, limit int) []Place {
 		}
 		return cmp.Compare(a.entry.Key, b.entry.Key)
 	}
-	minScore := slices.MinFunc(results, compareResults).score - maxScoreGap
-	results = slices.DeleteFunc(results, func(candidate result) bool { return candidate.score < minScore })
+	best := slices.MinFunc(results, compareResults)
+	results = slices.DeleteFunc(results, func(other result) bool {
+		return other.score < best.score-maxScoreGap || other.hasUnknownWords && !best.hasUnknownWords
+	})
 	slices.SortFunc(results, compareResults)
 
 	var places []Place

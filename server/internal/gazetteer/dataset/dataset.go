@@ -18,8 +18,8 @@ type Kind uint8
 
 // The kinds of entry.
 const (
-	Office   Kind = iota // a post office in a town, often named for an institution
-	Village              // a post office outside towns
+	Office   Kind = iota // a post office that is named for an institution or a building
+	Village              // a village or lesser-known locality, known from its post office
 	Locality             // a well-known part of a city
 	Town                 // a town or city
 	Pin                  // a PIN code, named for its best-known place

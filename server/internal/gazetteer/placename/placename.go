@@ -14,7 +14,7 @@ var wordPattern = regexp.MustCompile(`[a-z]+|[0-9]+(?:(?:st|nd|rd|th)\b)?`)
 
 // wordSynonyms maps abbreviations, Roman numerals and Indian direction words to one form.
 var wordSynonyms = map[string]string{
-	"sec": "sector", "sect": "sector", "ph": "phase", "rd": "road", "ngr": "nagar", "stn": "station",
+	"sec": "sector", "sect": "sector", "sektar": "sector", "ph": "phase", "rd": "road", "ngr": "nagar", "stn": "station",
 	"ext": "extension", "extn": "extension", "cantt": "cantonment", "indl": "industrial", "mkt": "market",
 	"bk": "budruk", "ii": "2", "iii": "3", "iv": "4", "purv": "east", "pashchim": "west",
 }
@@ -42,7 +42,10 @@ func SplitWords(latinized string) []string {
 		if synonym, hasSynonym := wordSynonyms[word]; hasSynonym {
 			words[index] = synonym
 		} else if IsDigit(word[0]) {
-			words[index] = strings.TrimLeft(strings.TrimRight(word, "stndrh"), "0")
+			words[index] = strings.TrimRight(word, "stndrh")
+			if len(words[index]) == 2 { // A longer number can be half of a PIN, as in "411 038".
+				words[index] = strings.TrimPrefix(words[index], "0")
+			}
 		}
 	}
 	return words
