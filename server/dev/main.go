@@ -75,6 +75,7 @@ func run() error {
 	}
 	server.APIHandler = allowPreviewOrigin(devapi.NewHandler(server, fakes))
 	fmt.Printf("API: http://%s\n", settings.APIAddress)
+	fmt.Printf("Back office: http://%s (test login: http://%s/dev/staff-login)\n", settings.BackofficeAddress, settings.APIAddress)
 	return errors.Join(server.Serve(ctx), server.Close())
 }
 

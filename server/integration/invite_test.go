@@ -30,10 +30,11 @@ func (c *client) listInvites() api.InvitePage {
 	return decode[api.InvitePage](c.get("/invites"), 200)
 }
 
-func TestInviteIsListed(t *testing.T) {
+func TestInviteIsListedWithItsJobCard(t *testing.T) {
 	page := startInvite(t).seeker.listInvites()
 
 	expectEqual(t, page.TotalCount, 1)
+	expectEqual(t, page.Items[0].Job.Title, "Store Cashier")
 }
 
 func TestApplyingAcceptsTheInvite(t *testing.T) {

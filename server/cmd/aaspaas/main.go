@@ -22,7 +22,10 @@ import (
 	"aaspaas/internal/telemetry"
 )
 
-var errUsage = errors.New("usage: aaspaas serve | migrate")
+var (
+	errUsage              = errors.New("usage: aaspaas serve | migrate | create-staff <email> | disable-staff <email>")
+	errDatabaseURLMissing = errors.New("DATABASE_URL is not set")
+)
 
 func main() {
 	slog.SetDefault(telemetry.NewLogger(os.Stderr))
@@ -43,6 +46,8 @@ func run(arguments []string) error {
 		return serve(ctx)
 	case "migrate":
 		return migrate()
+	case "create-staff", "disable-staff":
+		return manageStaff(ctx, arguments)
 	default:
 		return errUsage
 	}
@@ -71,7 +76,7 @@ func serve(ctx context.Context) error {
 func migrate() error {
 	databaseURL := os.Getenv("DATABASE_URL")
 	if databaseURL == "" {
-		return errors.New("DATABASE_URL is not set")
+		return errDatabaseURLMissing
 	}
 	return database.Migrate(databaseURL)
 }

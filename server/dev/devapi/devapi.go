@@ -29,6 +29,7 @@ func NewHandler(server *app.App, fakes fake.Services) http.Handler {
 	mux.Handle("POST /dev/payouts/{id}/settle", respondJSON(dev.settlePayout))
 	mux.Handle("POST /dev/wallet/credit", respondJSON(dev.creditWallet))
 	mux.Handle("POST /dev/companies/{id}/verify", respondJSON(dev.verifyCompany))
+	mux.Handle("GET /dev/staff-login", respondJSON(newStaffLoginRoute(server)))
 	return mux
 }
 

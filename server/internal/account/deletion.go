@@ -11,10 +11,12 @@ import (
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/application"
 	"aaspaas/internal/database"
+	"aaspaas/internal/dispute"
 	"aaspaas/internal/job"
 	"aaspaas/internal/mail"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/referral"
+	"aaspaas/internal/staff"
 	"aaspaas/internal/store"
 	"aaspaas/internal/wallet"
 )
@@ -64,6 +66,9 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 			return fmt.Errorf("lock user: %w", err)
 		}
 		now := s.Clock.Now()
+		if err := staff.ReleaseUser(ctx, tx, userID); err != nil {
+			return err
+		}
 		if err := releaseSeeker(ctx, tx, userID, now); err != nil {
 			return err
 		}
@@ -79,6 +84,9 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 
 func releaseSeeker(ctx context.Context, tx *store.Queries, userID uuid.UUID, now time.Time) error {
 	if err := wallet.ReleaseUser(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := dispute.ReleaseUser(ctx, tx, userID); err != nil {
 		return err
 	}
 	if err := application.ReleaseSeeker(ctx, tx, userID, now); err != nil {

@@ -12,11 +12,13 @@ import (
 	"aaspaas/internal/account"
 	"aaspaas/internal/application"
 	"aaspaas/internal/auth"
+	"aaspaas/internal/backoffice"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/company"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
 	"aaspaas/internal/datakey"
+	"aaspaas/internal/dispute"
 	"aaspaas/internal/feed"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/httpapi"
@@ -29,6 +31,7 @@ import (
 	"aaspaas/internal/ratelimit"
 	"aaspaas/internal/referral"
 	"aaspaas/internal/search"
+	"aaspaas/internal/staff"
 	"aaspaas/internal/talent"
 	"aaspaas/internal/tile"
 	"aaspaas/internal/wallet"
@@ -45,12 +48,14 @@ type Adapters struct {
 
 // App is a server that is ready to listen.
 type App struct {
-	Config     config.Config
-	DB         *database.DB
-	Redis      *redis.Client
-	Services   *httpapi.Server
-	APIHandler http.Handler
-	Worker     *worker.Worker
+	Config            config.Config
+	DB                *database.DB
+	Redis             *redis.Client
+	Services          *httpapi.Server
+	Staff             *staff.Service
+	APIHandler        http.Handler
+	BackofficeHandler http.Handler
+	Worker            *worker.Worker
 }
 
 // New connects to a migrated database and to Redis. The caller closes the App.
@@ -115,6 +120,7 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		Jobs:          &job.Service{DB: db, Clock: appClock, Gazetteer: places},
 		Applications:  &application.Service{DB: db, Clock: appClock},
 		Invites:       &invite.Service{DB: db, Clock: appClock},
+		Disputes:      &dispute.Service{DB: db, Clock: appClock},
 		Referrals:     referrals,
 		Wallets:       &wallet.Service{DB: db, Clock: appClock, DataKey: dataKey, Gateway: adapters.PayoutGateway},
 		Accounts:      &account.Service{DB: db, Clock: appClock},
@@ -122,7 +128,9 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		Live:          live.NewHub(db),
 		Mail:          mailer,
 	}
+	a.Staff = &staff.Service{DB: db, Clock: appClock}
 	a.Worker = a.newWorker()
-	a.APIHandler, err = httpapi.NewHandler(a.Services, http.NewServeMux())
+	a.BackofficeHandler = a.Services.AddMiddleware(backoffice.NewHandler(&backoffice.Server{DB: db, Clock: appClock, Staff: a.Staff}))
+	a.APIHandler, err = httpapi.NewHandler(a.Services, a.newPublicMux())
 	return err
 }

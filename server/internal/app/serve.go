@@ -22,6 +22,9 @@ func (a *App) Serve(ctx context.Context) error {
 	if a.Config.RunAPI {
 		group.Go(func() error { a.Services.Live.Run(ctx); return nil })
 		group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
+		group.Go(func() error {
+			return listen(ctx, "BACKOFFICE_ADDRESS", a.Config.BackofficeAddress, a.BackofficeHandler)
+		})
 	}
 	if a.Config.RunWorker {
 		group.Go(func() error { return a.Worker.Run(ctx) })

@@ -14,6 +14,7 @@ func (a *App) newWorker() *worker.Worker {
 		DB: a.DB, Redis: a.Redis, Namespace: a.Config.RedisNamespace, Interval: a.Config.SweepInterval,
 		Sweeps: []worker.Sweep{
 			{Name: "delete expired sessions", Schedule: "@hourly", Run: services.Auth.DeleteExpired},
+			{Name: "delete expired staff sessions", Schedule: "@hourly", Run: a.Staff.DeleteExpired},
 			{Name: "credit referral rewards", Run: services.Wallets.CreditDueRewards},
 			{Name: "remind of interviews", Run: services.Notifications.RemindOfInterviews},
 			{Name: "delete expired notifications", Schedule: "@hourly", Run: services.Notifications.DeleteExpired},

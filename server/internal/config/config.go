@@ -43,6 +43,12 @@ type Config struct {
 	RequestsPerAddressPerMinute int `env:"REQUESTS_PER_ADDRESS_PER_MINUTE" envDefault:"30000"`
 	RequestsPerUserPerMinute    int `env:"REQUESTS_PER_USER_PER_MINUTE" envDefault:"600"`
 
+	// The public pages link to the stores, and let phones open shared links in the app, when these are set.
+	PlayStoreURL            string   `env:"PLAY_STORE_URL"`
+	AppStoreURL             string   `env:"APP_STORE_URL"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
+	AppleAppID              string   `env:"APPLE_APP_ID"`
+
 	MbtilesPath string `env:"MBTILES_PATH"`
 }
 

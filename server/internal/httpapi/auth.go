@@ -3,16 +3,13 @@ package httpapi
 import (
 	"context"
 
-	"github.com/go-redis/redis_rate/v10"
-
 	"aaspaas/internal/api"
 	"aaspaas/internal/auth"
 	"aaspaas/internal/store"
 )
 
 func (s *Server) RequestOtp(ctx context.Context, request api.RequestOtpRequestObject) (api.RequestOtpResponseObject, error) {
-	limit := redis_rate.PerHour(s.Config.OtpsPerAddressPerHour)
-	if err := s.Limiter.Check(ctx, "otp:"+getClientAddress(ctx), limit); err != nil {
+	if err := s.CheckOtpRate(ctx); err != nil {
 		return nil, err
 	}
 	phone, err := s.Auth.RequestOtp(ctx, request.Body.Phone)

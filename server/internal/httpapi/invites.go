@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"aaspaas/internal/api"
 	"aaspaas/internal/store"
 )
@@ -24,7 +26,18 @@ func (s *Server) ListInvites(ctx context.Context, request api.ListInvitesRequest
 	if err != nil {
 		return nil, err
 	}
+	cards, err := s.Feed.ListCards(ctx, seekerID, mapSlice(page.Items, func(invite store.Invite) uuid.UUID { return invite.JobID }))
+	if err != nil {
+		return nil, err
+	}
+	cardByJob := make(map[uuid.UUID]*api.JobCard, len(cards))
+	for _, card := range cards {
+		cardByJob[card.ID] = new(toJobCard(card))
+	}
 	items := mapSlice(page.Items, toInvite)
+	for index, item := range items {
+		items[index].Job = cardByJob[item.JobID]
+	}
 	return api.ListInvites200JSONResponse{Items: items, NextCursor: page.NextCursor, TotalCount: totalCount}, nil
 }
 

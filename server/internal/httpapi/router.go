@@ -49,8 +49,7 @@ func (o *operationRouter) HandleFunc(pattern string, handler func(http.ResponseW
 func (s *Server) admit(r *http.Request, access string) (context.Context, error) {
 	ctx := r.Context()
 	if access == "public" {
-		limit := redis_rate.PerMinute(s.Config.RequestsPerAddressPerMinute)
-		return ctx, s.Limiter.Check(ctx, "address:"+getClientAddress(ctx), limit)
+		return ctx, s.CheckAddressRate(ctx)
 	}
 	caller, err := s.Auth.Authenticate(ctx, readToken(r))
 	switch {

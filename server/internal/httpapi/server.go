@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/company"
 	"aaspaas/internal/config"
 	"aaspaas/internal/database"
+	"aaspaas/internal/dispute"
 	"aaspaas/internal/feed"
 	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/invite"
@@ -49,6 +50,7 @@ type Server struct {
 	Jobs          *job.Service
 	Applications  *application.Service
 	Invites       *invite.Service
+	Disputes      *dispute.Service
 	Referrals     *referral.Service
 	Wallets       *wallet.Service
 	Accounts      *account.Service
@@ -76,5 +78,10 @@ func NewHandler(server *Server, mux *http.ServeMux) (http.Handler, error) {
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		WriteError(w, r, apperr.NotFound("route_not_found"))
 	})
-	return gzhttp.GzipHandler(server.addRequestContext(telemetry.Observe(recoverPanics(mux)))), nil
+	return server.AddMiddleware(mux), nil
+}
+
+// AddMiddleware wraps mux in what every listener needs: compression, request context, telemetry and panic recovery.
+func (s *Server) AddMiddleware(mux http.Handler) http.Handler {
+	return gzhttp.GzipHandler(s.addRequestContext(telemetry.Observe(recoverPanics(mux))))
 }

@@ -9,6 +9,7 @@ import (
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/application"
+	"aaspaas/internal/auth"
 	"aaspaas/internal/company"
 	"aaspaas/internal/database"
 	"aaspaas/internal/notification"
@@ -19,7 +20,7 @@ import (
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes) (Job, error) {
 	var jobID uuid.UUID
 	err := s.DB.Transact(ctx, func(tx *store.Queries) error {
-		owner, err := company.GetForRecruiter(ctx, tx, userID)
+		owner, err := lockRecruiter(ctx, tx, userID)
 		if err != nil {
 			return err
 		}
@@ -110,8 +111,16 @@ func closeOpenJobs(ctx context.Context, tx *store.Queries, selection store.Close
 	return application.RejectActive(ctx, tx, jobIDs, selection.Now)
 }
 
+// lockRecruiter returns the company of userID. Its lock keeps a parallel account deletion from missing an open job.
+func lockRecruiter(ctx context.Context, tx *store.Queries, userID uuid.UUID) (company.Company, error) {
+	if err := auth.LockAccount(ctx, tx, userID); err != nil {
+		return company.Company{}, err
+	}
+	return company.GetForRecruiter(ctx, tx, userID)
+}
+
 func lockJob(ctx context.Context, tx *store.Queries, userID, jobID uuid.UUID) (company.Company, store.Job, error) {
-	owner, err := company.GetForRecruiter(ctx, tx, userID)
+	owner, err := lockRecruiter(ctx, tx, userID)
 	if err != nil {
 		return company.Company{}, store.Job{}, err
 	}

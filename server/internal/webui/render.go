@@ -1,0 +1,98 @@
+package webui
+
+import (
+	"bytes"
+	_ "embed" // For partialsSource.
+	"errors"
+	"fmt"
+	"hash/crc32"
+	"html/template"
+	"io/fs"
+	"log/slog"
+	"net/http"
+	"path"
+	"strings"
+	"unicode"
+
+	"aaspaas/internal/apperr"
+	"aaspaas/internal/i18n"
+)
+
+const avatarHueCount = 6
+
+//go:embed partials.html
+var partialsSource string
+
+var sharedFuncs = template.FuncMap{
+	"formatNumber": i18n.FormatNumber,
+	"formatRupees": i18n.FormatRupees,
+	"formatSalary": FormatSalary,
+	"getInitials":  getInitials,
+	"getAvatarHue": func(name string) uint32 { return crc32.ChecksumIEEE([]byte(name)) % avatarHueCount },
+	"buildParams":  BuildParams,
+}
+
+// Pages maps a file name to its template.
+type Pages map[string]*template.Template
+
+// MustParsePages parses each templates/*.html of files, together with the shared templates in templates/layout/.
+func MustParsePages(files fs.FS, funcs template.FuncMap) Pages {
+	layout := template.Must(template.New("").Funcs(sharedFuncs).Funcs(funcs).Parse(partialsSource))
+	template.Must(layout.ParseFS(files, "templates/layout/*.html"))
+	pages := Pages{}
+	pagePaths, _ := fs.Glob(files, "templates/*.html") // Glob fails only on a malformed pattern.
+	for _, pagePath := range pagePaths {
+		pages[path.Base(pagePath)] = template.Must(template.Must(layout.Clone()).ParseFS(files, pagePath))
+	}
+	return pages
+}
+
+// Render sends the page in fileName, or nothing if its template fails.
+func (p Pages) Render(w http.ResponseWriter, status int, fileName string, data any) error {
+	var page bytes.Buffer
+	if err := p[fileName].ExecuteTemplate(&page, fileName, data); err != nil {
+		return fmt.Errorf("render %s: %w", fileName, err)
+	}
+	w.Header().Set("Content-Type", "text/html; charset=utf-8")
+	w.WriteHeader(status)
+	_, _ = page.WriteTo(w) // A write fails only when the client has gone.
+	return nil
+}
+
+// DescribeError returns the status and message of a refusal. It logs any other error and describes it without detail.
+func DescribeError(r *http.Request, err error, language i18n.Language) (status int, message string) {
+	if refusal, isRefusal := errors.AsType[*apperr.Error](err); isRefusal {
+		return refusal.HTTPStatus(), refusal.Localize(language)
+	}
+	if r.Context().Err() == nil {
+		slog.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
+	}
+	return http.StatusInternalServerError, i18n.Translate(language, "error.internal", nil)
+}
+
+// FormatSalary formats a range, or one amount when both ends are equal.
+func FormatSalary(salaryMin, salaryMax int) string {
+	if salaryMin == salaryMax {
+		return i18n.FormatRupees(salaryMin)
+	}
+	return i18n.FormatRupees(salaryMin) + " – " + i18n.FormatNumber(salaryMax)
+}
+
+func getInitials(name string) string {
+	var initials []rune
+	for word := range strings.FieldsSeq(name) {
+		if index := strings.IndexFunc(word, unicode.IsLetter); index >= 0 && len(initials) < 2 {
+			initials = append(initials, unicode.ToUpper([]rune(word[index:])[0]))
+		}
+	}
+	return string(initials)
+}
+
+// BuildParams pairs names with values, for a template or message that takes several arguments.
+func BuildParams(namesAndValues ...any) i18n.Params {
+	params := i18n.Params{}
+	for index := 0; index+1 < len(namesAndValues); index += 2 {
+		params[fmt.Sprint(namesAndValues[index])] = namesAndValues[index+1]
+	}
+	return params
+}
