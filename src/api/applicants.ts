@@ -33,7 +33,10 @@ export function useApplicants(
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagingOptions,
-    queryKey: [...listsKey, jobId, filter],
+    queryKey: [...listsKey, jobId, filter.stage, filter.sort],
+    // The old order stays on screen until the new one arrives; another stage starts empty.
+    placeholderData: (data, query) =>
+      query?.queryKey.at(-2) === filter.stage ? data : undefined,
     queryFn: ({ pageParam: cursor }) =>
       readData(
         api.GET('/jobs/{id}/applications', {

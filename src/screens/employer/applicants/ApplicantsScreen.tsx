@@ -75,7 +75,7 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
             />
           )}
           <PagedList
-            key={`${stage}-${sort}`}
+            key={stage}
             query={{ ...applicants, refetch: refetchApplicants }}
             getKey={application => application.id}
             header={isSortable ? sortControl : undefined}

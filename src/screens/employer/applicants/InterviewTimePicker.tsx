@@ -30,7 +30,7 @@ export function InterviewTimePicker({
   const now = Date.now();
   const days = listInterviewDays(now);
   const [selectedDay, setSelectedDay] = useState(
-    value ? getIstDayStart(value) : days[0],
+    value ? getIstDayStart(value) : (days.find(day => day > now) ?? days[0]),
   );
 
   function selectDay(day: number) {

@@ -20,6 +20,6 @@ export const stageIcons: Record<TargetStage, IconName> = {
   interview_scheduled: 'calendar-clock-outline',
   interviewed: 'account-voice',
   offered: 'file-document-outline',
-  hired: 'handshake-outline',
+  hired: 'account-check-outline',
   rejected: 'account-remove-outline',
 };

@@ -1,0 +1,195 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCompany,
+  buildCompanyJob,
+} from '../../../../test/builders/company';
+import { buildPage } from '../../../../test/builders/jobs';
+import {
+  listBodies,
+  pressControl,
+  renderEmployerApp,
+} from '../../../../test/employer';
+import { refuse } from '../../../../test/fakeApi';
+import { limits } from '../../../api/limits';
+
+const echoJob = request => buildCompanyJob(request.body);
+
+async function typeInto(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function openJobForm(action) {
+  await pressControl('Options for Billing Executive');
+  await pressControl(action);
+  await screen.findByLabelText('Job title');
+}
+
+test('a draft needs only a title', async () => {
+  const { requests } = renderEmployerApp({ 'POST /jobs': echoJob });
+  await pressControl('Post job');
+  await typeInto('Job title', 'Cashier');
+
+  await pressControl('Save draft');
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+  expect(listBodies(requests, 'POST /jobs')).toMatchObject([
+    { title: 'Cashier', status: 'draft' },
+  ]);
+});
+
+test('a draft with an unreadable salary is not saved', async () => {
+  renderEmployerApp();
+  await pressControl('Post job');
+  await typeInto('Job title', 'Cashier');
+  await typeInto('Minimum salary', 'ten');
+
+  await pressControl('Save draft');
+
+  expect(
+    await screen.findByText('Please check: Minimum salary'),
+  ).toBeOnTheScreen();
+});
+
+test('publishing names every missing field', async () => {
+  renderEmployerApp();
+  await pressControl('Post job');
+
+  await pressControl('Publish');
+
+  expect(
+    await screen.findByText(
+      'Please check: Job title, Description, Skills, Minimum salary, Maximum salary',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a new maximum clears the refusal of the salary range', async () => {
+  renderEmployerApp({
+    'PATCH /jobs/job-1': refuse(422, 'The minimum is too high.', 'salary_min'),
+  });
+  await openJobForm(/Edit job/);
+  await pressControl('Save changes');
+  await screen.findByText('The minimum is too high.');
+
+  await typeInto('Maximum salary', '30000');
+
+  expect(screen.queryByText('The minimum is too high.')).toBeNull();
+});
+
+test('a half-filled form is restored after leaving it', async () => {
+  renderEmployerApp();
+  await pressControl('Post job');
+  await typeInto('Job title', 'Cashier');
+  await pressControl('Back');
+
+  await pressControl('Post job');
+
+  expect(
+    await screen.findByText('We kept what you entered last time.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Cashier');
+});
+
+test('Start over removes the stored values', async () => {
+  const { services } = renderEmployerApp(
+    {},
+    { storedItems: { 'account:jobForm:post:new': '{"title":"Cashier"}' } },
+  );
+  await pressControl('Post job');
+
+  await pressControl('Start over');
+
+  expect(screen.getByLabelText('Job title')).toHaveDisplayValue('');
+  expect(await services.storage.getItem('account:jobForm:post:new')).toBeNull();
+});
+
+test('a saved job leaves no stored values', async () => {
+  const { services } = renderEmployerApp({ 'POST /jobs': echoJob });
+  await pressControl('Post job');
+  await typeInto('Job title', 'Cashier');
+
+  await pressControl('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(await services.storage.getItem('account:jobForm:post:new')).toBeNull();
+});
+
+test('a duplicate moves to a known branch with one tap', async () => {
+  const branch = { lat: 18.48, lng: 73.8, location_label: 'Warje, Pune' };
+  const { requests } = renderEmployerApp({
+    'GET /company/jobs': buildPage([
+      buildCompanyJob(),
+      buildCompanyJob({ id: 'job-2', title: 'Rider', ...branch }),
+    ]),
+    'POST /jobs': echoJob,
+  });
+  await openJobForm(/Duplicate job/);
+
+  await pressControl('Warje', 'radio');
+  await pressControl('Publish');
+
+  await screen.findByText('Job published');
+  expect(listBodies(requests, 'POST /jobs')).toMatchObject([
+    { title: 'Billing Executive', status: 'open', ...branch },
+  ]);
+});
+
+test.each([
+  ['Staff discount', 'Staff discount'],
+
+  ['PAID LEAVE', 'paid_leave'],
+])('the typed perk %s is saved as %s', async (text, expectedPerk) => {
+  const { requests } = renderEmployerApp({ 'PATCH /jobs/job-1': echoJob });
+  await openJobForm(/Edit job/);
+  await typeInto('Your own perk', text);
+  await pressControl(/^Add “/);
+
+  await pressControl('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(listBodies(requests, 'PATCH /jobs/job-1')[0].perks).toEqual([
+    'meals',
+    expectedPerk,
+  ]);
+});
+
+test('no perk can be added past the limit', async () => {
+  const perks = limits.FixedPerk.enum.slice(-limits.Perks.maxItems);
+  renderEmployerApp({ 'GET /company/jobs/job-1': buildCompanyJob({ perks }) });
+
+  await openJobForm(/Edit job/);
+
+  expect(screen.getByRole('checkbox', { name: /ESI/ })).toBeDisabled();
+  expect(screen.queryByLabelText('Your own perk')).toBeNull();
+});
+
+test('a verified company sees how many people live nearby', async () => {
+  renderEmployerApp();
+
+  await openJobForm(/Edit job/);
+
+  expect(await screen.findByText('86')).toBeOnTheScreen();
+});
+
+test('a pending company sees no nearby counts', async () => {
+  renderEmployerApp({ 'GET /company': buildCompany({ status: 'pending' }) });
+
+  await openJobForm(/Edit job/);
+
+  expect(screen.queryByText('within 5 km')).toBeNull();
+});
+
+test('saving is disabled offline, with the reason', async () => {
+  renderEmployerApp();
+  await pressControl('Post job');
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
+  expect(
+    screen.getByText('Connect to the internet to do this.'),
+  ).toBeOnTheScreen();
+});
