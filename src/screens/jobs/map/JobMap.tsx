@@ -2,22 +2,23 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useJobClusters } from '../../../api/clusters';
 import type { JobFilters, SearchArea } from '../../../api/jobs';
 import type { JobCluster } from '../../../api/schema';
 import { IconButton } from '../../../components/IconButton';
 import { AppMap } from '../../../components/map/AppMap';
-import { getCircleBounds, MAX_FIT_ZOOM } from '../../../components/map/camera';
+import { getCircleBounds, MAX_FIT_ZOOM, MIN_ZOOM } from '../../../components/map/camera';
 import { HomeMarker } from '../../../components/map/markers';
 import { useBottomClearance } from '../../../components/Screen';
 import type { MapHandle, MapMarker, Viewport } from '../../../services/map';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
+import { getPinPosition, getZoomTarget, toClusterView } from './clusterGeometry';
 import { ClusterJobList } from './ClusterJobList';
 import { ClusterMarker } from './ClusterMarker';
 import { RequestStatus } from './RequestStatus';
 import { SelectedJob } from './SelectedJob';
 import { useClusterSelection } from './useClusterSelection';
-import { useVisibleClusters } from './useVisibleClusters';
 
 /** From this zoom, fitting the bounds of a cluster would hardly separate its jobs. */
 const LIST_ZOOM = MAX_FIT_ZOOM - 0.5;
@@ -46,23 +47,21 @@ export function JobMap({
     radiusKm: area.radius_km,
   };
   const radiusBounds = getCircleBounds(circle);
-  const { query, clusters } = useVisibleClusters(
-    search,
-    radiusBounds,
-    viewport,
-  );
+  const query = useJobClusters(search, viewport && toClusterView(viewport, radiusBounds));
+  const clusters = query.data?.items ?? [];
+  const zoom = viewport?.zoom ?? MIN_ZOOM;
   const { selected, select, clearSelection } = useClusterSelection(search);
 
   function openCluster(cluster: JobCluster) {
     if (
       cluster.job_id ||
       cluster.is_single_spot ||
-      (viewport && viewport.zoom >= LIST_ZOOM)
+      zoom >= LIST_ZOOM
     ) {
       select(cluster);
     } else {
       clearSelection();
-      map.current?.fitBounds(cluster.bounds, {
+      map.current?.fitBounds(getZoomTarget(cluster, zoom), {
         top: spacing.xxxl,
         right: CLUSTER_SIDE_PADDING,
         bottom: bottomClearance + spacing.xxxl,
@@ -76,7 +75,7 @@ export function JobMap({
     const isSelected = selected !== undefined && id === getClusterId(selected);
     return {
       id,
-      position: cluster,
+      position: getPinPosition(cluster, clusters, circle.center, zoom),
       label: t('map:cluster', {
         count: cluster.job_count,
         salary: formatRupees(cluster.salary_max),
