@@ -19,8 +19,8 @@ const (
 	firstBuildingZoom        = 15
 	firstSettlementZoom      = 13
 	lastSettlementGrowthZoom = 15
-	// settlementRadius is about 450 m at firstSettlementZoom.
-	settlementRadius = 50
+	// settlementRadius is about 550 m at firstSettlementZoom.
+	settlementRadius = 60
 	gridSpacing      = 64
 	gridDotRadius    = 2.5
 )
@@ -71,22 +71,19 @@ func (c *canvas) drawOverview(content tileContent, places []gazetteer.Label) {
 	c.SetFillRuleWinding()
 }
 
-// drawSettlements shades the surroundings of each place, as two discs around it.
+// drawSettlements lightens the surroundings of each place.
 func (c *canvas) drawSettlements(places []gazetteer.Label) {
 	if c.zoom < firstSettlementZoom {
 		return
 	}
-	outerRadius := math.Ldexp(settlementRadius, min(c.zoom, lastSettlementGrowthZoom)-firstSettlementZoom)
-	for _, radius := range []float64{outerRadius, outerRadius / 2} {
-		for _, place := range places {
-			center := c.toPixel(place.Point)
-			if center.In(c.image.Rect.Inset(-int(radius) - 1)) {
-				c.DrawCircle(float64(center.X), float64(center.Y), radius)
-			}
+	radius := settlementRadius << (min(c.zoom, lastSettlementGrowthZoom) - firstSettlementZoom)
+	for _, place := range places {
+		if center := c.toPixel(place.Point); center.In(c.image.Rect.Inset(-radius - 1)) {
+			c.DrawCircle(float64(center.X), float64(center.Y), float64(radius))
 		}
-		c.SetColor(c.colors.settlement)
-		c.Fill()
 	}
+	c.SetColor(c.colors.settlement)
+	c.Fill()
 }
 
 func (c *canvas) drawStreets(paths map[Layer][]orb.LineString) {

@@ -16,15 +16,16 @@ import (
 const (
 	minCityImportance = 70
 	// From firstDotZoom a place is a dot, and its name lies labelDrop below, clear of a pin on that dot.
-	firstDotZoom   = 10
-	dotRadius      = 4
-	labelDrop      = 44
-	maxLabelWidth  = 300
-	maxLabelHeight = 48 + labelDrop
-	labelGap       = 20
-	// Whether selectLabels keeps a label depends on labels up to three overlaps away from it.
-	labelMarginX = 4 * (maxLabelWidth + 2*labelGap)
-	labelMarginY = 4 * (maxLabelHeight + 2*labelGap)
+	firstDotZoom    = 10
+	dotRadius       = 4
+	labelDrop       = 44
+	maxLabelWidth   = 300
+	maxLabelHeight  = 48 + labelDrop
+	labelGap        = 16
+	selectionRounds = 3
+	// Each round lets labels two overlaps farther away decide whether selectLabels keeps a label.
+	labelMarginX = 2 * selectionRounds * (maxLabelWidth + labelGap)
+	labelMarginY = 2 * selectionRounds * (maxLabelHeight + labelGap)
 )
 
 type placeLabel struct {
@@ -85,14 +86,16 @@ func (c *canvas) layOutLabel(label gazetteer.Label) placeLabel {
 }
 
 // selectLabels returns labels that do not overlap, from candidates in order of importance.
-// It runs two rounds and no more: a full greedy pass would let a distant label, which a
+// The rounds are limited: a full greedy pass would let a distant label, which a
 // neighbouring tile does not see, decide the fate of a near one.
-func selectLabels(candidates []placeLabel) []placeLabel {
-	selected := listUnopposed(candidates)
-	remaining := slices.DeleteFunc(slices.Clone(candidates), func(candidate placeLabel) bool {
-		return candidate.overlapsAny(selected)
-	})
-	return append(selected, listUnopposed(remaining)...)
+func selectLabels(candidates []placeLabel) (selected []placeLabel) {
+	remaining := slices.Clone(candidates)
+	for range selectionRounds {
+		winners := listUnopposed(remaining)
+		selected = append(selected, winners...)
+		remaining = slices.DeleteFunc(remaining, func(label placeLabel) bool { return label.overlapsAny(winners) })
+	}
+	return selected
 }
 
 // listUnopposed returns the labels that no earlier one overlaps.

@@ -94,13 +94,14 @@ func (s *streetSource) readVectorTile(ctx context.Context, tile maptile.Tile) (m
 }
 
 func (c *tileContent) addFeature(sourceLayer string, feature *geojson.Feature, frame sourceFrame) {
-	if name, hasName := feature.Properties["name:latin"].(string); hasName && sourceLayer == "transportation_name" {
+	class, _ := feature.Properties["class"].(string)
+	name, _ := feature.Properties["name:latin"].(string)
+	if sourceLayer == "transportation_name" && name != "" && layersBySource["transportation/"+class] != Railway {
 		for _, path := range listPaths(feature.Geometry) {
 			c.streetNames = append(c.streetNames, streetName{text: name, path: frame.toPixels(path)})
 		}
 		return
 	}
-	class, _ := feature.Properties["class"].(string)
 	layer, isDrawn := layersBySource[sourceLayer]
 	if !isDrawn {
 		layer, isDrawn = layersBySource[sourceLayer+"/"+class]

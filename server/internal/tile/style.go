@@ -13,7 +13,7 @@ type palette struct {
 var lightPalette = palette{
 	ground: parseRGB(0xEEF2EA), countryside: parseRGB(0xE2EDD9), park: parseRGB(0xD5E8C9),
 	building: parseRGB(0xE3E6E0), water: parseRGB(0xB5D3F3),
-	settlement: color.NRGBA{R: 0xD9, G: 0xC3, B: 0x9A, A: 0x2E}, grid: color.NRGBA{R: 0x5F, G: 0x66, B: 0x73, A: 0x28},
+	settlement: color.NRGBA{R: 0xFF, G: 0xFF, B: 0xFC, A: 0x80}, grid: color.NRGBA{R: 0x5F, G: 0x66, B: 0x73, A: 0x28},
 	road: parseRGB(0xFFFFFF), roadCasing: parseRGB(0xD7DCDA), railway: parseRGB(0xC6CCCC),
 	dot: parseRGB(0xA3ABB0), townLabel: parseRGB(0x374151), label: parseRGB(0x5F6673), labelHalo: parseRGB(0xF8FAF6),
 }

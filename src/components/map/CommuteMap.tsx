@@ -1,19 +1,29 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { MapMarker } from '../../services/map';
-import { sizes, spacing } from '../../theme';
+import { createStylesHook, radius, sizes, spacing } from '../../theme';
 import { measureDistanceKm, type Position } from '../../utils/geo';
+import { Text } from '../Text';
 import { AppMap } from './AppMap';
 import { getBounds, getCircleBounds } from './camera';
-import { HomeMarker, TextMarker, WorkplaceMarker } from './markers';
+import { type PinKind, pinMarkers, TextMarker } from './markers';
 
 const LONE_PIN_RADIUS_KM = 1.5;
+const SIDE_PADDING = 2 * sizes.touchTarget;
+/** Closer pins leave room for one caption only. */
+const MIN_TWO_CAPTION_KM = 0.3;
+/** A line that is narrower than this for its height has its texts beside it, not above and below. */
+const STEEP_ASPECT_RATIO = 1.4;
+const TEXT_FRAME_WIDTH = 260;
 
 interface CommuteMapProps {
   /** Without it the map shows the workplace alone. */
   home?: Position;
   workplace: Position;
+  /** Short names to write beside the pins. */
+  captions?: Partial<Record<PinKind, string>>;
   /** The height of whatever covers the top of the map, such as the status bar. */
   topInset?: number;
   /** Must give the map a height. */
@@ -24,43 +34,66 @@ interface CommuteMapProps {
 export function CommuteMap({
   home,
   workplace,
+  captions,
   topInset = 0,
   style,
 }: CommuteMapProps) {
   const { t } = useTranslation();
-  const markers: MapMarker[] = [
-    {
-      id: 'workplace',
-      position: workplace,
-      label: t('map:workplace'),
-      content: <WorkplaceMarker />,
-      isOnTop: true,
-    },
-  ];
+  const styles = useStyles();
+  const distanceKm = home ? measureDistanceKm(home, workplace) : 0;
+  const areApart = distanceKm >= MIN_TWO_CAPTION_KM;
+  const isSteep =
+    home &&
+    areApart &&
+    Math.abs(home.lng - workplace.lng) <
+      STEEP_ASPECT_RATIO * Math.abs(home.lat - workplace.lat);
+
+  const markers: MapMarker[] = [];
+
+  function addMarker(
+    id: string,
+    position: Position,
+    label: string,
+    content: ReactNode,
+  ) {
+    markers.push({ id, position, label, content });
+  }
+
+  function addPin(kind: PinKind, position: Position, caption?: string) {
+    const PinMarker = pinMarkers[kind];
+    addMarker(kind, position, t(`map:${kind}`), <PinMarker />);
+    if (caption) {
+      addMarker(
+        `${kind}Caption`,
+        position,
+        caption,
+        <View style={isSteep ? styles.right : styles.below}>
+          <Text variant="metaMedium" numberOfLines={1} style={styles.caption}>
+            {caption}
+          </Text>
+        </View>,
+      );
+    }
+  }
+
   if (home) {
-    const distance = t('common:km', {
-      distance: measureDistanceKm(home, workplace).toFixed(1),
-    });
+    const distance = t('common:km', { distance: distanceKm.toFixed(1) });
     const midpoint = {
       lat: (home.lat + workplace.lat) / 2,
       lng: (home.lng + workplace.lng) / 2,
     };
-    markers.push(
-      {
-        id: 'distance',
-        position: midpoint,
-        label: distance,
-        content: <TextMarker text={distance} />,
-      },
-      {
-        id: 'home',
-        position: home,
-        label: t('map:home'),
-        content: <HomeMarker />,
-      },
+    addMarker(
+      'distance',
+      midpoint,
+      distance,
+      <View style={isSteep ? styles.left : !areApart && styles.above}>
+        <TextMarker text={distance} />
+      </View>,
     );
+    addPin('home', home, areApart ? captions?.home : undefined);
   }
-  const sidePadding = 2 * sizes.touchTarget;
+  addPin('workplace', workplace, captions?.workplace);
+
   return (
     <AppMap
       bounds={
@@ -70,9 +103,9 @@ export function CommuteMap({
       }
       padding={{
         top: topInset + spacing.xxl,
-        right: sidePadding,
-        bottom: spacing.xxxl,
-        left: sidePadding,
+        right: SIDE_PADDING,
+        bottom: spacing.xxxl + spacing.sm,
+        left: SIDE_PADDING,
       }}
       line={home && { from: home, to: workplace }}
       markers={markers}
@@ -80,3 +113,26 @@ export function CommuteMap({
     />
   );
 }
+
+// A marker is centred on its position, so padding on one side moves its text to the other.
+const useStyles = createStylesHook(({ colors }) => ({
+  above: { paddingBottom: 76 },
+  below: { maxWidth: TEXT_FRAME_WIDTH / 2, paddingTop: 58 },
+  left: {
+    width: TEXT_FRAME_WIDTH,
+    alignItems: 'flex-end',
+    paddingRight: TEXT_FRAME_WIDTH / 2 + spacing.md,
+  },
+  right: {
+    width: TEXT_FRAME_WIDTH,
+    alignItems: 'flex-start',
+    paddingLeft: TEXT_FRAME_WIDTH / 2 + 22,
+  },
+  caption: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    paddingHorizontal: 6,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { MapMarker } from '../../services/map';
 import { sizes } from '../../theme';
 import { Touchable } from '../Touchable';
-import { toViewPoint, toWorldPoint } from './camera';
+import { type Point, toViewPoint, toWorldPoint } from './camera';
 import type { LiveView } from './useLiveCamera';
 
 /** Content is centred in a frame of this size, so it needs no measuring. */
-const FRAME_SIZE = 160;
+const FRAME_SIZE = 280;
+/** A marker moves with the finger that drags the map, so the finger never leaves it. */
+const MAX_TAP_TRAVEL_DP = 10;
 
 export function TileMarker({
   marker,
@@ -21,6 +24,22 @@ export function TileMarker({
     const { x, y } = toViewPoint(worldPoint, liveCamera.get(), size);
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
+  const pressStart = useRef<Point>(null);
+
+  function pressUnlessDragged(event: GestureResponderEvent) {
+    const start = pressStart.current;
+    pressStart.current = null;
+    const wasDragged =
+      start &&
+      Math.hypot(
+        event.nativeEvent.pageX - start.x,
+        event.nativeEvent.pageY - start.y,
+      ) > MAX_TAP_TRAVEL_DP;
+    if (!wasDragged) {
+      onPress?.();
+    }
+  }
+
   return (
     <Animated.View
       pointerEvents="box-none"
@@ -29,7 +48,10 @@ export function TileMarker({
       {onPress ? (
         <Touchable
           aria-label={label}
-          onPress={() => onPress()}
+          onPressIn={({ nativeEvent }) => {
+            pressStart.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+          }}
+          onPress={pressUnlessDragged}
           style={styles.target}
         >
           {content}
