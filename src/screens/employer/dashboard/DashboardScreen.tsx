@@ -23,7 +23,8 @@ export function DashboardScreen() {
   const jobs = useCompanyJobs();
   const [menuJob, setMenuJob] = useState<Job>();
   const isHidden = company !== undefined && company.status !== 'verified';
-  const hasJobs = Boolean(jobs.data?.pages[0].items.length);
+  // Below the status notice, the button of the empty state would be off a small screen.
+  const hasTitleRow = isHidden || Boolean(jobs.data?.pages[0].items.length);
 
   function refetchDashboard() {
     refetchCompany();
@@ -56,7 +57,7 @@ export function DashboardScreen() {
         header={
           <Column gap="md">
             {isHidden && <CompanyStatusNotice company={company} />}
-            {hasJobs && (
+            {hasTitleRow && (
               <Row isSpread isWrapping>
                 <Text role="heading" variant="section">
                   {t('employer:dashboard.title')}
@@ -81,7 +82,7 @@ export function DashboardScreen() {
             title={t('employer:dashboard.emptyTitle')}
             message={t('employer:dashboard.emptyBody')}
           >
-            {postButton}
+            {!hasTitleRow && postButton}
           </EmptyState>
         }
       />

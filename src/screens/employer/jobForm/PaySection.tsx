@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MoneyField } from '../../../components/MoneyField';
@@ -8,10 +7,7 @@ import { PerkPicker } from './PerkPicker';
 
 export function PaySection({ control }: JobFieldsProps) {
   const { t } = useTranslation();
-  const { field: perks, fieldState } = useController({
-    control,
-    name: 'perks',
-  });
+
   return (
     <FormSection icon="currency-inr" title={t('employer:form.pay')}>
       <MoneyField
@@ -24,11 +20,7 @@ export function PaySection({ control }: JobFieldsProps) {
         name="salary_max"
         label={t('employer:form.salaryMax')}
       />
-      <PerkPicker
-        value={perks.value}
-        onChange={perks.onChange}
-        error={fieldState.error?.message}
-      />
+      <PerkPicker control={control} />
     </FormSection>
   );
 }

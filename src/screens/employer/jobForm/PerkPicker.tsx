@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../../api/limits';
@@ -7,23 +8,22 @@ import { Field } from '../../../components/Field';
 import { getPerkIcon, getPerkLabel } from '../../../components/perks';
 import { Column, Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
+import type { JobFieldsProps } from './jobValues';
 
 /** The most common fixed perks come first in the contract. */
 const COLLAPSED_PERK_COUNT = 8;
 
-interface PerkPickerProps {
-  value: string[];
-  onChange(perks: string[]): void;
-  error?: string;
-}
-
-export function PerkPicker({ value, onChange, error }: PerkPickerProps) {
+export function PerkPicker({ control }: JobFieldsProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [customText, setCustomText] = useState('');
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'perks' });
+  const customField = useController({ control, name: 'customPerk' }).field;
   const { maxItems } = limits.Perks;
   const isFull = value.length >= maxItems;
-  const customPerk = customText.trim();
+  const customPerk = customField.value.trim();
   const fixedPerks = limits.FixedPerk.enum;
   const options = new Set([
     ...fixedPerks.slice(0, isExpanded ? undefined : COLLAPSED_PERK_COUNT),
@@ -46,7 +46,7 @@ export function PerkPicker({ value, onChange, error }: PerkPickerProps) {
       perk => getPerkLabel(t, perk).toLowerCase() === customPerk.toLowerCase(),
     );
     onChange([...new Set([...value, knownPerk ?? customPerk])]);
-    setCustomText('');
+    customField.onChange('');
   }
 
   return (
@@ -58,7 +58,7 @@ export function PerkPicker({ value, onChange, error }: PerkPickerProps) {
           chosenCount: value.length,
           maxItems,
         })}
-        error={error}
+        error={fieldState.error?.message}
       >
         <Row isWrapping>
           {[...options].map(perk => (
@@ -81,17 +81,16 @@ export function PerkPicker({ value, onChange, error }: PerkPickerProps) {
           )}
         </Row>
       </Field>
-      {!isFull && (
+      {(!isFull || customPerk !== '') && (
         <Column gap="sm">
           <TextField
             label={t('employer:form.customPerk')}
             placeholder={t('employer:form.customPerkPlaceholder')}
             maxLength={limits.PerkName.maxLength}
             returnKeyType="done"
-            value={customText}
-            onChangeText={setCustomText}
+            value={customField.value}
+            onChangeText={customField.onChange}
             onSubmitEditing={addCustomPerk}
-            onBlur={addCustomPerk}
           />
           {customPerk !== '' && (
             <Row>
@@ -99,6 +98,7 @@ export function PerkPicker({ value, onChange, error }: PerkPickerProps) {
                 role="button"
                 icon="plus"
                 label={t('employer:form.addPerk', { perk: customPerk })}
+                isDisabled={isFull}
                 onPress={addCustomPerk}
               />
             </Row>

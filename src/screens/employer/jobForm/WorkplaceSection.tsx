@@ -10,7 +10,7 @@ import { FormSection } from '../shared/FormSection';
 import { WorkplacePicker } from '../shared/WorkplacePicker';
 import { type JobFieldsProps, parseOpenings } from './jobValues';
 
-const OPENINGS_PRESETS = ['1', '2', '3', '5', '10'];
+const OPENINGS_PRESETS = ['1', '2', '5', '10'];
 
 export function WorkplaceSection({
   control,

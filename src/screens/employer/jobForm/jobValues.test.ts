@@ -20,6 +20,16 @@ test.each([
   expect(parseOpenings(text)).toBe(expectedCount);
 });
 
+test('a perk that was typed but not added is saved too', () => {
+  const values = {
+    ...toJobValues(buildCompany()),
+    perks: ['meals'],
+    customPerk: ' Staff discount ',
+  };
+
+  expect(toJobInput(values).perks).toEqual(['meals', 'Staff discount']);
+});
+
 test('an unedited form sends the values of its job', () => {
   const salary = fc.integer({ min: 1, max: limits.SalaryInr.maximum });
   const numbers = fc.record({

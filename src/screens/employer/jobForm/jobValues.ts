@@ -20,6 +20,8 @@ export interface JobValues {
   openings: string;
   workplace: PickedLocation;
   perks: string[];
+  /** Typed but not yet added. It is saved with the other perks. */
+  customPerk: string;
 }
 
 export interface JobFieldsProps {
@@ -39,6 +41,7 @@ export function toJobValues(company: Company, job?: Job): JobValues {
     openings: String(job?.openings ?? 1),
     workplace: job ? getWorkplace(job) : getOffice(company),
     perks: job?.perks ?? [],
+    customPerk: '',
   };
 }
 
@@ -53,13 +56,14 @@ export function parseOpenings(text: string): number | undefined {
 }
 
 /** An empty salary_min is 0, and an empty salary_max equals salary_min. Only a draft can be saved with either. */
-export function toJobInput({ workplace, ...values }: JobValues) {
+export function toJobInput({ workplace, customPerk, ...values }: JobValues) {
   const salaryMin = parseRupees(values.salary_min).amount ?? 0;
   return {
     ...values,
     salary_min: salaryMin,
     salary_max: parseRupees(values.salary_max).amount ?? salaryMin,
     openings: parseOpenings(values.openings),
+    perks: [...new Set([...values.perks, customPerk.trim()])].filter(Boolean),
     lat: workplace.lat,
     lng: workplace.lng,
     location_label: workplace.label,

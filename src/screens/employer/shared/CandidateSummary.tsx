@@ -50,11 +50,22 @@ export function CandidateSummary({
         </Column>
         <MatchRing percent={matchPct} />
       </Row>
-      <Row isWrapping style={styles.badges}>
-        <DistanceBadge distanceKm={distanceKm} />
-        {firstSkill ? <Badge label={firstSkill} /> : null}
-        {otherSkills.length > 0 && <Badge label={`+${otherSkills.length}`} />}
-        {status && <View style={styles.status}>{status}</View>}
+      <Row isWrapping isSpread gap="xs">
+        <Row gap="xs" style={styles.facts}>
+          <View>
+            <DistanceBadge distanceKm={distanceKm} />
+          </View>
+          {firstSkill ? (
+            <Badge
+              label={
+                otherSkills.length
+                  ? `${firstSkill} +${otherSkills.length}`
+                  : firstSkill
+              }
+            />
+          ) : null}
+        </Row>
+        {status}
       </Row>
     </Column>
   );
@@ -78,6 +89,5 @@ export function DistanceBadge({ distanceKm }: { distanceKm: number }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: 6 },
-  status: { marginLeft: 'auto' },
+  facts: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ export function JobSelector({
       <Text
         variant="bodyMedium"
         color="link"
-        numberOfLines={2}
+        numberOfLines={job ? 1 : 2}
         style={styles.label}
       >
         {job ? t('hiring:talent.forJob', { title: job.title }) : prompt}

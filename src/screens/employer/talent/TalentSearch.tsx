@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Company, Job } from '../../../api/schema';
 import { useTalentSearch } from '../../../api/talent';
@@ -125,8 +125,15 @@ function ResultCount({ count }: { count?: number }) {
   return count === undefined ? (
     <ActivityIndicator aria-label={t('common:loading')} color={colors.link} />
   ) : (
-    <Text role="heading" aria-live="polite" variant="cardTitle">
+    <Text
+      role="heading"
+      aria-live="polite"
+      variant="cardTitle"
+      style={styles.count}
+    >
       {t('hiring:talent.count', { count, total: formatNumber(count) })}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexShrink: 0 } });
