@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+
+import { openCompany, signInStaff } from './support/backOffice';
+import {
+  createRecruiter,
+  createSeeker,
+  KOTHRUD,
+  publishJob,
+} from './support/builders';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+async function confirmWithReason(page: Page, label: string, reason: string) {
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox').fill(reason);
+  await dialog.getByRole('button', { name: label }).click();
+}
+
+test('staff verify a company, and the audit log records it', async ({
+  page,
+  backend,
+}) => {
+  const name = 'Tulsi Tiffin Service';
+  const recruiter = await createRecruiter(backend, KOTHRUD, {
+    name,
+    isVerified: false,
+  });
+  await signInStaff(page, backend);
+  await openCompany(page, name);
+
+  await page.getByRole('button', { name: 'Verify' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('Company verified');
+  expect((await recruiter.api.GET('/company')).data?.status).toBe('verified');
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  await expect(page.getByRole('row', { name })).toContainText(
+    'Company verified',
+  );
+});
+
+test('staff return a company with a reason', async ({ page, backend }) => {
+  const name = 'Neem Tree Bakery';
+  const recruiter = await createRecruiter(backend, KOTHRUD, {
+    name,
+    isVerified: false,
+  });
+  await signInStaff(page, backend);
+  await openCompany(page, name);
+
+  await page.getByRole('button', { name: 'Return' }).click();
+  await confirmWithReason(page, 'Return', 'Add your GSTIN');
+
+  await expect(page.getByRole('status')).toHaveText('Company returned');
+  expect((await recruiter.api.GET('/company')).data?.return_reason).toBe(
+    'Add your GSTIN',
+  );
+});
+
+test('staff refuse a payout, and the balance returns', async ({
+  page,
+  backend,
+}) => {
+  const seeker = await createSeeker(backend);
+  await backend.postDev('/wallet/credit', {
+    user_id: seeker.userId,
+    amount_inr: 300,
+  });
+  await seeker.api.POST('/payouts', {
+    params: { header: { 'Idempotency-Key': seeker.userId } },
+    body: { amount_inr: 300, method: 'upi', upi_id: 'priya.kale@okaxis' },
+  });
+  await signInStaff(page, backend);
+  await page.getByRole('link', { name: 'Payouts' }).click();
+
+  await page
+    .getByRole('row', { name: seeker.phone })
+    .getByRole('button', { name: 'Refuse' })
+    .click();
+  await confirmWithReason(page, 'Refuse', 'The name does not match');
+
+  await expect(page.getByRole('status')).toHaveText('Payout refused');
+  expect((await seeker.api.GET('/wallet')).data?.withdrawable_inr).toBe(300);
+});
+
+test('staff close a reported job', async ({ page, backend }) => {
+  const job = await publishJob(await createRecruiter(backend));
+  const seeker = await createSeeker(backend);
+  await seeker.api.POST('/disputes', {
+    body: { subject_type: 'job', subject_id: job.id, reason: 'asks_for_money' },
+  });
+  await signInStaff(page, backend);
+  await page.getByRole('link', { name: 'Disputes' }).click();
+  await page
+    .getByRole('row', { name: seeker.phone })
+    .getByRole('link', { name: 'Review' })
+    .click();
+
+  await page.getByLabel('Close the job').check();
+  await page.getByRole('button', { name: 'Resolve' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('Dispute resolved');
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+});
