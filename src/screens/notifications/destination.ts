@@ -26,17 +26,18 @@ export function getDestination({ type, payload }: Notification) {
         params: { section: 'invites' },
       });
     case 'referral_reward':
+      return navigateTo('SeekerTabs', { screen: 'Refer' });
     case 'payout_result':
       return payload.payout_id
         ? navigateTo('PayoutDetail', { payoutId: payload.payout_id })
-        : navigateTo('SeekerTabs', { screen: 'Refer' });
+        : undefined;
     case 'new_applicant':
     case 'application_withdrawn':
       return payload.application_id
         ? navigateTo('ApplicantDetail', {
             applicationId: payload.application_id,
           })
-        : navigateTo('EmployerTabs', { screen: 'Dashboard' });
+        : undefined;
     case 'company_status':
       return navigateTo('EmployerTabs', { screen: 'Company' });
     case 'dispute_result':
