@@ -76,7 +76,7 @@ test('a withdrawn application shows as Withdrawn in the list', async ({
   await phone.tap('Withdraw');
   await phone.tap('Withdraw application');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await phone.tap('Back');
+  await phone.tap(/^Back$/);
 
   await expect(
     page.getByRole('button', { name: /Billing Executive.*Withdrawn/ }),
@@ -92,6 +92,9 @@ test('accepting an invite applies for the job', async ({
   await phone.launch(seeker);
   await phone.tap('Applications', 'tab');
   await phone.tap('Invites · 1', 'tab');
+  await expect(
+    page.getByRole('button', { name: /Billing Executive.*% match/ }),
+  ).toBeVisible();
 
   await phone.tap('Accept and apply');
 

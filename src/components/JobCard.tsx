@@ -6,6 +6,7 @@ import type { CompanySummary, JobCard as Job } from '../api/schema';
 import { createStylesHook, radius, sizes, spacing } from '../theme';
 import { formatTimeAgo } from '../utils/dates';
 import { formatSalaryRange } from '../utils/format';
+import { getLocality } from '../utils/placeLabel';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -98,7 +99,7 @@ function CommuteStrip({ job }: { job: JobCardContent }) {
         numberOfLines={1}
         style={styles.locality}
       >
-        {job.location_label.split(',')[0]}
+        {getLocality(job.location_label)}
       </Text>
       {job.commute && (
         <>

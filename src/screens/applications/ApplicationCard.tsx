@@ -80,7 +80,9 @@ function ApplicationSummary({ application }: { application: Application }) {
           <Badge icon="lock-outline" label={t('jobs:card.closed')} />
         )}
         <Text variant="meta" color="textSecondary" style={styles.age}>
-          {formatTimeAgo(t, application.updated_at)}
+          {t('applications:updated', {
+            age: formatTimeAgo(t, application.updated_at),
+          })}
         </Text>
       </Row>
     </Column>

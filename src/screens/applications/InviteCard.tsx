@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useApply } from '../../api/applications';
 import { useIsOnline } from '../../api/connection';
@@ -9,14 +8,15 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { WriteButton } from '../../components/WriteButton';
+import { OfflineReason } from '../../components/WriteButton';
 import { useToast } from '../../context/ToastContext';
-import { spacing } from '../../theme';
+import { createStylesHook, radius, spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { SeekerJobCard } from '../jobs/SeekerJobCard';
 
 export function InviteCard({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const toast = useToast();
   const isOnline = useIsOnline();
   const apply = useApply(invite.job_id);
@@ -41,16 +41,16 @@ export function InviteCard({ invite }: { invite: Invite }) {
 
   return (
     <Column gap="sm" style={styles.invite}>
-      <Row gap="xs">
-        <Icon name="email-heart-outline" size={18} color="link" />
-        <Text variant="metaMedium" color="textSecondary">
+      <Row gap="xs" style={styles.heading}>
+        <Icon name="email-open-outline" size={16} color="onTint" />
+        <Text variant="metaStrong" color="onTint">
           {t('applications:invite.received', {
             age: formatTimeAgo(t, invite.created_at),
           })}
         </Text>
       </Row>
       {invite.job && <SeekerJobCard job={invite.job} />}
-      <Row style={styles.actions}>
+      <Row>
         <Button
           variant="neutral"
           label={t('applications:invite.decline')}
@@ -59,21 +59,26 @@ export function InviteCard({ invite }: { invite: Invite }) {
           onPress={declineInvite}
           style={styles.decline}
         />
-        <WriteButton
+        <Button
           label={t('applications:invite.accept')}
           isBusy={isAccepting}
-          isDisabled={isDeclining}
+          isDisabled={!isOnline || isDeclining}
           onPress={acceptInvite}
           style={styles.accept}
         />
       </Row>
+      <OfflineReason />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  invite: { paddingBottom: spacing.md },
-  actions: { alignItems: 'flex-start' },
+const useStyles = createStylesHook(({ colors }) => ({
+  invite: {
+    padding: spacing.sm,
+    borderRadius: radius.card + spacing.xs,
+    backgroundColor: colors.tint,
+  },
+  heading: { paddingHorizontal: spacing.xs },
   decline: { flex: 1 },
   accept: { flex: 2 },
-});
+}));

@@ -82,6 +82,8 @@ test('a search that is not cached leads back to the last feed', async () => {
 });
 
 test('the cached feed shows before any response arrives', async () => {
+  jest.useFakeTimers();
+
   await restartApp({ fetch: neverRespond });
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();

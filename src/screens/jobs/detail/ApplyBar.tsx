@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { WriteButton } from '../../../components/WriteButton';
+import { OfflineReason, WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { createStylesHook, radius, sizes } from '../../../theme';
 import { WithdrawButton } from './WithdrawButton';
@@ -55,25 +55,27 @@ function AppliedBar({ applicationId }: { applicationId: string }) {
   const hasEnded = stage === 'withdrawn' || stage === 'rejected';
   const color = hasEnded ? 'textSecondary' : 'success';
   return (
-    <Row style={styles.bar}>
-      {application && <WithdrawButton application={application} />}
-      <Row
-        accessible
-        role="button"
-        aria-disabled
-        style={[styles.status, hasEnded && styles.endedStatus]}
-      >
-        {!hasEnded && <Icon name="check-circle" size={20} color={color} />}
-        <Text variant="label" color={color}>
-          {hasEnded ? t(`common:stage.${stage}`) : t('jobs:card.applied')}
-        </Text>
+    <>
+      <Row>
+        {application && <WithdrawButton application={application} />}
+        <Row
+          accessible
+          role="button"
+          aria-disabled
+          style={[styles.status, hasEnded && styles.endedStatus]}
+        >
+          {!hasEnded && <Icon name="check-circle" size={20} color={color} />}
+          <Text variant="label" color={color}>
+            {hasEnded ? t(`common:stage.${stage}`) : t('jobs:card.applied')}
+          </Text>
+        </Row>
       </Row>
-    </Row>
+      {application?.allowed_stages.includes('withdrawn') && <OfflineReason />}
+    </>
   );
 }
 
 const useStyles = createStylesHook(({ tones }) => ({
-  bar: { alignItems: 'flex-start' },
   status: {
     flex: 1,
     minHeight: sizes.button,

@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatSalaryRange } from '../../../utils/format';
 import { measureDistanceKm, type Position } from '../../../utils/geo';
+import { getLocalityAndCity } from '../../../utils/placeLabel';
 
 const LOGO_SIZE = 60;
 
@@ -61,7 +62,7 @@ export function JobSummary({ detail, home }: JobSummaryProps) {
         <Text variant="meta" color="textSecondary">
           {distance
             ? t('jobs:detail.distance', {
-                location: job.location_label.split(',').slice(0, 2).join(','),
+                location: getLocalityAndCity(job.location_label),
                 distance,
               })
             : job.location_label}

@@ -20,6 +20,11 @@ export function MatchSection({ detail }: { detail: JobDetail }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { card: job, match, rank } = detail;
   const years = t('common:years', { count: match.experience_years });
+  // A screen reader cannot tell the two kinds of badge apart.
+  const skillsLabel = [
+    ...match.matched_skills.map(skill => t('jobs:match.hasSkill', { skill })),
+    ...match.missing_skills.map(skill => t('jobs:match.lacksSkill', { skill })),
+  ].join(', ');
   return (
     <Card>
       <Row gap="md">
@@ -36,7 +41,7 @@ export function MatchSection({ detail }: { detail: JobDetail }) {
           </Text>
         </Column>
       </Row>
-      <Row isWrapping>
+      <Row isWrapping accessible role="group" aria-label={skillsLabel}>
         {match.matched_skills.map(skill => (
           <Badge key={skill} tone="success" icon="check" label={skill} />
         ))}

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatSalaryRange } from '../../../utils/format';
+import { getLocality } from '../../../utils/placeLabel';
 
 export function ShareJobButton({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function ShareJobButton({ detail }: { detail: JobDetail }) {
     const summary = t('jobs:detail.shareMessage', {
       title: job.title,
       company: job.company.name,
-      location: job.location_label.split(',')[0],
+      location: getLocality(job.location_label),
       salary: formatSalaryRange(job.salary_min, job.salary_max),
     });
     const outcome = await sharing.shareText(`${summary}\n${detail.share_url}`);

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useWithdrawApplication } from '../../../api/applications';
+import { useIsOnline } from '../../../api/connection';
 import type { Application } from '../../../api/schema';
+import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 
 /** Shows only while the server allows the withdrawal. The dialog outlives the button, to close and to show a refusal. */
 export function WithdrawButton({ application }: { application: Application }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const isOnline = useIsOnline();
   const withdrawal = useWithdrawApplication(application.id);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
@@ -27,7 +29,8 @@ export function WithdrawButton({ application }: { application: Application }) {
   return (
     <>
       {application.allowed_stages.includes('withdrawn') && (
-        <WriteButton
+        <Button
+          isDisabled={!isOnline}
           variant="neutral"
           label={t('applications:withdraw.action')}
           onPress={() => setIsDialogVisible(true)}

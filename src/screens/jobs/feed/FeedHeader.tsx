@@ -12,6 +12,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radius, sizes, spacing } from '../../../theme';
+import { getLocalityAndCity } from '../../../utils/placeLabel';
 
 interface FeedHeaderProps {
   profile?: Profile;
@@ -24,7 +25,7 @@ export function FeedHeader({ profile, children }: FeedHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const localityAndCity = profile?.home_label?.split(',').slice(0, 2).join(',');
+  const localityAndCity = getLocalityAndCity(profile?.home_label ?? '');
 
   function openSavedJobs() {
     navigation.navigate('SeekerTabs', {

@@ -1,0 +1,9 @@
+/** Returns "Kothrud" for the label "Kothrud, Pune, Maharashtra". */
+export function getLocality(label: string): string {
+  return label.split(',')[0];
+}
+
+/** Returns "Kothrud, Pune" for the label "Kothrud, Pune, Maharashtra". */
+export function getLocalityAndCity(label: string): string {
+  return label.split(',').slice(0, 2).join(',');
+}
