@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { readData, useApi } from './client';
 
-const SUGGESTION_COUNT = 10;
+const SUGGESTION_COUNT = 6;
 
 /** Suggests skills for searchText or, when it is empty, skills related to selectedSkills. */
 export function useSkillSuggestions(

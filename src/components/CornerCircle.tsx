@@ -1,22 +1,20 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
-import { createStylesHook, radius } from '../theme';
+import { useTheme } from '../theme';
 
-/** The decoration in the top right corner of a blue surface, which must clip its overflow. */
+/** The decoration in the top right corner of a blue surface. */
 export function CornerCircle() {
-  const styles = useStyles();
-  return <View style={styles.circle} />;
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.corner}>
+      <Svg width={100} height={84}>
+        <Circle cx={70} cy={14} r={70} fill={colors.headerOverlay} />
+      </Svg>
+    </View>
+  );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  circle: {
-    position: 'absolute',
-    top: -56,
-    right: -40,
-    width: 140,
-    height: 140,
-    borderRadius: radius.pill,
-    backgroundColor: colors.headerOverlay,
-    pointerEvents: 'none',
-  },
-}));
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+});

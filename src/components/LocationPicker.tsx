@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { limits } from '../api/limits';
 import type { Place } from '../api/schema';
 import { useServices } from '../context/ServicesContext';
-import { spacing } from '../theme';
+import { createStylesHook, radius, spacing } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import type { FieldProps } from './Field';
 import { Icon } from './Icon';
-import type { PinKind } from './map/markers';
+import { type PinKind, pinMarkers } from './map/markers';
 import { PinMap } from './map/PinMap';
 import { Notice } from './Notice';
 import { PlaceResults } from './PlaceResults';
@@ -40,6 +40,7 @@ export function LocationPicker({
   ...fieldProps
 }: LocationPickerProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const picker = useLocationPicker(value, onChange);
   const isSearching = searchText.trim() !== '';
@@ -78,7 +79,7 @@ export function LocationPicker({
             onPress={picker.locateDevice}
           />
           <StatusNotice status={picker.status} />
-          {value && (
+          {value ? (
             <Card style={styles.mapCard}>
               <PinMap
                 position={value}
@@ -100,9 +101,25 @@ export function LocationPicker({
                 </Column>
               </Row>
             </Card>
+          ) : (
+            <MapPlaceholder kind={kind} />
           )}
         </>
       )}
+    </Column>
+  );
+}
+
+function MapPlaceholder({ kind }: { kind: PinKind }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const PinMarker = pinMarkers[kind];
+  return (
+    <Column gap="md" style={styles.placeholder}>
+      <PinMarker />
+      <Text variant="meta" color="onTint" isCentered>
+        {t('pickers:location.mapPlaceholder')}
+      </Text>
     </Column>
   );
 }
@@ -131,8 +148,14 @@ function StatusNotice({ status }: { status: LocationStatus }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   mapCard: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { borderRadius: 0 },
   caption: { padding: spacing.md },
-});
+  placeholder: {
+    alignItems: 'center',
+    padding: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+}));

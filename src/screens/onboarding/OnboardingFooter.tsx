@@ -8,7 +8,7 @@ import { WriteButton } from '../../components/WriteButton';
 import { formatNumber } from '../../utils/format';
 import type { ProfileFormValues } from '../profile/form/profileForm';
 import { useHomeHistogram } from '../profile/form/TravelFields';
-import type { Step } from './onboardingDraft';
+import type { Step } from './useOnboarding';
 
 interface OnboardingFooterProps {
   step: Step;

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Row } from '../../components/Stack';
 import { createStylesHook, radius, spacing } from '../../theme';
-import { type Step, steps } from './onboardingDraft';
+import { type Step, steps } from './useOnboarding';
 
 interface OnboardingHeaderProps {
   step: Step;

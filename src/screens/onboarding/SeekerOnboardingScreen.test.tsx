@@ -27,7 +27,7 @@ const filledValues = {
 };
 
 function renderStep(step, { values, routes, services } = {}) {
-  const draft = { step, values: { ...filledValues, ...values } };
+  const draft = { ...filledValues, ...values, step };
   return renderScreen(SeekerOnboardingScreen, {
     storedItems: { [DRAFT_KEY]: JSON.stringify(draft) },
     services,

@@ -1,17 +1,15 @@
-import { type ComponentType, useEffect, useState } from 'react';
+import type { ComponentType } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useSession } from '../../context/SessionContext';
 import { TravelFields } from '../profile/form/TravelFields';
 import { HomeStep } from './HomeStep';
-import { loadDraft, type OnboardingDraft, type Step } from './onboardingDraft';
 import { OnboardingFooter } from './OnboardingFooter';
 import { OnboardingHeader } from './OnboardingHeader';
-import { useOnboarding } from './useOnboarding';
+import { type Step, useOnboarding } from './useOnboarding';
 import { WorkStep } from './WorkStep';
 
 const stepComponents: Record<Step, ComponentType> = {
@@ -21,17 +19,8 @@ const stepComponents: Record<Step, ComponentType> = {
 };
 
 export function SeekerOnboardingScreen() {
-  const { accountStorage } = useSession();
-  const [draft, setDraft] = useState<OnboardingDraft>();
-  useEffect(() => {
-    loadDraft(accountStorage).then(setDraft);
-  }, [accountStorage]);
-  return draft ? <Onboarding draft={draft} /> : null;
-}
-
-function Onboarding({ draft }: { draft: OnboardingDraft }) {
   const { t } = useTranslation();
-  const { form, step, submitStep, goBack, skipHome } = useOnboarding(draft);
+  const { form, step, submitStep, goBack, skipHome } = useOnboarding();
   const StepComponent = stepComponents[step];
   return (
     <FormProvider {...form}>

@@ -1,65 +1,70 @@
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '../../api/errors';
 import { useCreateProfile } from '../../api/profile';
 import { useCheckReferralCode } from '../../api/referrals';
 import { usePendingReferralCode } from '../../context/PendingLinkContext';
-import { useSession } from '../../context/SessionContext';
+import { setServerError } from '../../utils/setServerError';
+import { useFormDraft } from '../../utils/useFormDraft';
 import {
+  emptyProfileForm,
   type ProfileFormValues,
-  setProfileError,
+  toFormError,
   toProfileInput,
 } from '../profile/form/profileForm';
-import {
-  type OnboardingDraft,
-  removeDraft,
-  saveDraft,
-  type Step,
-  steps,
-} from './onboardingDraft';
+
+export const steps = ['work', 'home', 'travel'] as const;
+
+export type Step = (typeof steps)[number];
+
+/** The step is a form value, so that the draft restores it too. */
+interface OnboardingValues extends ProfileFormValues {
+  step: Step;
+}
 
 /** The fields that the server can refuse for a reason that the form does not check. */
-const refusableFields: [keyof ProfileFormValues, Step][] = [
-  ['name', 'work'],
-  ['skills', 'work'],
-  ['expected_salary', 'work'],
-  ['email', 'work'],
-  ['referrer_code', 'work'],
-  ['home', 'home'],
+const refusableFields: { name: keyof ProfileFormValues; step: Step }[] = [
+  { name: 'name', step: 'work' },
+  { name: 'skills', step: 'work' },
+  { name: 'email', step: 'work' },
+  { name: 'referrer_code', step: 'work' },
+  { name: 'home', step: 'home' },
 ];
 
-/** Holds the form and the current step, and stores both after every change. */
-export function useOnboarding(draft: OnboardingDraft) {
-  const { accountStorage } = useSession();
-  const form = useForm({ defaultValues: draft.values });
-  const [step, setStep] = useState(draft.step);
+function findRefusedField(form: UseFormReturn<OnboardingValues>) {
+  return refusableFields.find(({ name }) => form.getFieldState(name).invalid);
+}
+
+export function useOnboarding() {
+  const form = useForm<OnboardingValues>({
+    defaultValues: { ...emptyProfileForm, step: 'work' },
+  });
+  const { value: step, onChange: setStep } = useController({
+    control: form.control,
+    name: 'step',
+  }).field;
+  const { isRestored, finishDraft } = useFormDraft('seekerOnboarding', form);
   const linkCode = usePendingReferralCode();
   const checkReferralCode = useCheckReferralCode();
   const createProfile = useCreateProfile();
 
-  useEffect(() => {
-    const save = () =>
-      saveDraft(accountStorage, { step, values: form.getValues() });
-    save();
-    return form.subscribe({ formState: { values: true }, callback: save });
-  }, [accountStorage, form, step]);
-
+  // Restoring the draft replaces every value, so the code is filled in again afterwards.
   useEffect(() => {
     if (linkCode && form.getValues('referrer_code') === '') {
       form.setValue('referrer_code', linkCode);
     }
-  }, [form, linkCode]);
+  }, [form, linkCode, isRestored]);
 
   // A refused field can take the focus, and so scroll into view, only once its step is mounted.
   useEffect(() => {
     const refusedField = findRefusedField(form);
-    if (refusedField) {
-      form.setFocus(refusedField[0]);
+    if (refusedField?.step === step) {
+      form.setFocus(refusedField.name);
     }
   }, [form, step]);
 
-  async function submitWork({ referrer_code: code }: ProfileFormValues) {
+  async function submitWork({ referrer_code: code }: OnboardingValues) {
     try {
       if (code.trim() !== '') {
         await checkReferralCode.mutateAsync(code);
@@ -75,15 +80,17 @@ export function useOnboarding(draft: OnboardingDraft) {
     setStep('home');
   }
 
-  async function submitProfile(values: ProfileFormValues) {
+  async function submitProfile({
+    step: lastStep,
+    ...values
+  }: OnboardingValues) {
     try {
       await createProfile.mutateAsync(toProfileInput(values));
+      finishDraft();
     } catch (error) {
-      setProfileError(form, error);
-      setStep(findRefusedField(form)?.[1] ?? step);
-      return;
+      setServerError(form, toFormError(error));
+      setStep(findRefusedField(form)?.step ?? lastStep);
     }
-    await removeDraft(accountStorage);
   }
 
   const submitHandlers = {
@@ -105,8 +112,4 @@ export function useOnboarding(draft: OnboardingDraft) {
       setStep('travel');
     },
   };
-}
-
-function findRefusedField(form: UseFormReturn<ProfileFormValues>) {
-  return refusableFields.find(([name]) => form.getFieldState(name).invalid);
 }

@@ -12,11 +12,8 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { WriteButton } from '../../components/WriteButton';
 import { useToast } from '../../context/ToastContext';
-import {
-  setProfileError,
-  toFormValues,
-  toProfileInput,
-} from './form/profileForm';
+import { setServerError } from '../../utils/setServerError';
+import { toFormError, toFormValues, toProfileInput } from './form/profileForm';
 
 interface ProfileEditorProps {
   title: string;
@@ -57,7 +54,7 @@ function ProfileForm({
       Object.fromEntries(fieldNames.map(name => [name, input[name]])),
       {
         onSuccess: () => toast.showSuccess(t('profile:saved')),
-        onError: error => setProfileError(form, error),
+        onError: error => setServerError(form, toFormError(error)),
       },
     );
   });

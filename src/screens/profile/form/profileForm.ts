@@ -1,5 +1,3 @@
-import type { UseFormReturn } from 'react-hook-form';
-
 import { ApiError } from '../../../api/errors';
 import type {
   JobType,
@@ -10,7 +8,6 @@ import type {
 import type { PickedLocation } from '../../../components/LocationPicker';
 import { formatNumber } from '../../../utils/format';
 import { parseRupees } from '../../../utils/parseRupees';
-import { setServerError } from '../../../utils/setServerError';
 
 /** The form behind onboarding and every profile editor. Fields have their API names, except `home`. */
 export interface ProfileFormValues {
@@ -78,14 +75,11 @@ export function toProfileInput({
   };
 }
 
-/** Like setServerError, and also shows a refusal of any `home_*` field at `home`. */
-export function setProfileError(
-  form: UseFormReturn<ProfileFormValues>,
-  error: unknown,
-): void {
+/** Points a refusal of any `home_*` field at the form field `home`. */
+export function toFormError(error: unknown): unknown {
   if (error instanceof ApiError && error.field?.startsWith('home_')) {
-    form.setError('home', { message: error.message });
-  } else {
-    setServerError(form, error);
+    const { status, code, message } = error;
+    return new ApiError(status, { code, message, field: 'home' });
   }
+  return error;
 }
