@@ -45,6 +45,8 @@ export interface MapHandle {
   /** Without padding, it uses that of the props. */
   fitBounds(bounds: Bounds, padding?: MapPadding): void;
   zoomBy(levels: number): void;
+  /** Pans the map up if position lies within bottomInset dp of its bottom edge. */
+  reveal(position: Position, bottomInset: number): void;
 }
 
 /** The props of both map views. A view fills its parent. */

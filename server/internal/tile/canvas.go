@@ -59,10 +59,12 @@ func (c *canvas) drawOverview(content tileContent, places []gazetteer.Label) {
 	c.Clear()
 	c.fillRings(content.paths[BuiltUp], c.colors.ground)
 	c.drawSettlements(places)
-	if opacity := getOverviewOpacity(c.zoom); opacity > 0 {
-		c.drawLines(content.paths, opacity)
-	} else {
+	opacity := getOverviewOpacity(c.zoom)
+	if opacity < 1 {
 		c.drawGrid()
+	}
+	if opacity > 0 {
+		c.drawLines(content.paths, opacity)
 	}
 	c.fillRings(content.paths[Water], c.colors.water)
 	// The sea is what the land leaves of the tile. It comes last, to hide ferry routes.
@@ -121,7 +123,7 @@ func (c *canvas) drawLines(paths map[Layer][]orb.LineString, opacity float64) {
 	}
 }
 
-// drawGrid gives a map without lines a texture, so that dragging it visibly moves it.
+// drawGrid gives a sparse map a texture, so that dragging it visibly moves it.
 func (c *canvas) drawGrid() {
 	for y := gridSpacing / 2; y < Size; y += gridSpacing {
 		for x := gridSpacing / 2; x < Size; x += gridSpacing {

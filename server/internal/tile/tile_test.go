@@ -98,11 +98,14 @@ func BenchmarkGetPNG(b *testing.B) {
 		isCached bool
 	}{{"cold_zoom_4", 4, false}, {"cold_zoom_9", 9, false}, {"cold_zoom_11", 11, false}, {"cold_zoom_14", 14, false}, {"cached", 11, true}} {
 		b.Run(benchmark.name, func(b *testing.B) {
+			key := Key{Tile: findTile(delhi, benchmark.zoom)}
+			_, err := service.GetPNG(b.Context(), key)
+			requireNoError(b, err)
 			for b.Loop() {
 				if !benchmark.isCached {
 					service.cache.Purge()
 				}
-				content, err := service.GetPNG(b.Context(), Key{Tile: findTile(delhi, benchmark.zoom)})
+				content, err := service.GetPNG(b.Context(), key)
 				requireNoError(b, err)
 				b.ReportMetric(float64(len(content)), "bytes/tile")
 			}

@@ -76,7 +76,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   controls: {
     position: 'absolute',

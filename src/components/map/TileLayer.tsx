@@ -8,7 +8,7 @@ import { formatTileUrl, listTiles, type Tile } from './tiles';
 import type { LiveView } from './useLiveCamera';
 
 /** Neighbouring tiles overlap, because rounding to pixels would leave hairlines between them. */
-const IMAGE_SIZE_DP = TILE_SIZE_DP + 0.35;
+const IMAGE_SIZE_DP = TILE_SIZE_DP + 0.5;
 
 interface TileLayerProps extends LiveView {
   urlTemplate: string;

@@ -1,14 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
 import {
   dragMap,
   layOutMap,
   listTiles,
   listTileUrls,
+  MAP_SIZE,
   performGesture,
 } from '../../../test/map';
 import { buildMapProps, KOTHRUD } from '../../../test/builders/map';
+import type { MapHandle } from '../../services/map';
 import { TileMapView } from './TileMapView';
 
 async function renderMap(overrides = {}) {
@@ -106,6 +109,15 @@ test('a double tap zooms in one level', async () => {
   await performGesture('map-double-tap', { x: 200, y: 200 });
 
   expect(getViewport().zoom).toBeCloseTo(zoom + 1);
+});
+
+test('reveal pans a covered position to the edge of the inset', async () => {
+  const ref = createRef<MapHandle>();
+  const { getViewport } = await renderMap({ ref });
+
+  act(() => ref.current?.reveal(KOTHRUD, MAP_SIZE.height));
+
+  expect(getViewport().bounds.north).toBeCloseTo(KOTHRUD.lat, 6);
 });
 
 test('a change of size does not undo a drag', async () => {

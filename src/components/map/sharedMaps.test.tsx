@@ -80,6 +80,22 @@ test('the credit opens to name the data sources', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the commute map names only the workplace when the pins touch', async () => {
+  renderScreen(() => (
+    <CommuteMap
+      home={KOTHRUD}
+      workplace={KOTHRUD}
+      captions={{ home: 'Kothrud', workplace: 'Paud Road' }}
+      style={null}
+    />
+  ));
+
+  await layOutMap();
+
+  expect(screen.getByText('Paud Road')).toBeOnTheScreen();
+  expect(screen.queryByText('Kothrud')).toBeNull();
+});
+
 test('the commute map shows both pins and their distance', async () => {
   renderScreen(() => (
     <CommuteMap

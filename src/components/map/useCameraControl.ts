@@ -9,11 +9,15 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import type { Bounds } from '../../api/schema';
 import type { MapViewProps } from '../../services/map';
+import type { Position } from '../../utils/geo';
 import {
   type Camera,
   fitCamera,
   getViewport,
+  panCamera,
   type Size,
+  toViewPoint,
+  toWorldPoint,
   zoomCamera,
 } from './camera';
 
@@ -56,6 +60,16 @@ export function useCameraControl({
     }
   }
 
+  function reveal(position: Position, bottomInset: number) {
+    if (camera) {
+      const { y } = toViewPoint(toWorldPoint(position), camera, size);
+      const clearance = size.height - bottomInset - y;
+      if (clearance < 0) {
+        moveByUser(panCamera(camera, { x: 0, y: clearance }));
+      }
+    }
+  }
+
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen reports an empty layout.
     if (layout.width > 0 && layout.height > 0) {
@@ -76,7 +90,7 @@ export function useCameraControl({
     }
   }, [size.width, size.height]);
 
-  useImperativeHandle(ref, () => ({ fitBounds, zoomBy }));
+  useImperativeHandle(ref, () => ({ fitBounds, zoomBy, reveal }));
 
   return { size, camera, onLayout, moveByUser };
 }

@@ -7,13 +7,21 @@ import type { JobFilters, SearchArea } from '../../../api/jobs';
 import type { JobCluster } from '../../../api/schema';
 import { IconButton } from '../../../components/IconButton';
 import { AppMap } from '../../../components/map/AppMap';
-import { getCircleBounds, MAX_FIT_ZOOM, MIN_ZOOM } from '../../../components/map/camera';
+import {
+  getCircleBounds,
+  MAX_FIT_ZOOM,
+  MIN_ZOOM,
+} from '../../../components/map/camera';
 import { HomeMarker } from '../../../components/map/markers';
 import { useBottomClearance } from '../../../components/Screen';
 import type { MapHandle, MapMarker, Viewport } from '../../../services/map';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
-import { getPinPosition, getZoomTarget, toClusterView } from './clusterGeometry';
+import {
+  getPinPosition,
+  getZoomTarget,
+  toClusterView,
+} from './clusterGeometry';
 import { ClusterJobList } from './ClusterJobList';
 import { ClusterMarker } from './ClusterMarker';
 import { RequestStatus } from './RequestStatus';
@@ -47,17 +55,16 @@ export function JobMap({
     radiusKm: area.radius_km,
   };
   const radiusBounds = getCircleBounds(circle);
-  const query = useJobClusters(search, viewport && toClusterView(viewport, radiusBounds));
+  const query = useJobClusters(
+    search,
+    viewport && toClusterView(viewport, radiusBounds),
+  );
   const clusters = query.data?.items ?? [];
   const zoom = viewport?.zoom ?? MIN_ZOOM;
   const { selected, select, clearSelection } = useClusterSelection(search);
 
   function openCluster(cluster: JobCluster) {
-    if (
-      cluster.job_id ||
-      cluster.is_single_spot ||
-      zoom >= LIST_ZOOM
-    ) {
+    if (cluster.job_id || cluster.is_single_spot || zoom >= LIST_ZOOM) {
       select(cluster);
     } else {
       clearSelection();
@@ -107,7 +114,7 @@ export function JobMap({
       markers={[homeMarker, ...clusters.map(toMarker)]}
       onViewportChange={setViewport}
       onPress={clearSelection}
-      bottomInset={bottomClearance - spacing.sm}
+      bottomInset={bottomClearance}
       controls={
         <IconButton
           isRaised
@@ -120,6 +127,13 @@ export function JobMap({
     >
       <View
         pointerEvents="box-none"
+        onLayout={({ nativeEvent }) =>
+          selected?.job_id &&
+          map.current?.reveal(
+            selected,
+            bottomClearance + nativeEvent.layout.height,
+          )
+        }
         style={[styles.footer, { bottom: bottomClearance }]}
       >
         {selected?.job_id && (
