@@ -47,9 +47,18 @@ func MeasureKm(from, to Point) float64 { return ChordToKm(from.Vector().SquaredC
 // MeasureDistance returns the rounded haversine distance between two points.
 func MeasureDistance(from, to Point) Distance { return RoundKm(MeasureKm(from, to)) }
 
-// FindChordLimit returns the least squared chord whose rounded distance is beyond radiusKm.
-// It bisects the distance formula, so comparing with the limit always agrees with Distance.IsWithin.
-func FindChordLimit(radiusKm int) float64 {
+var chordLimits = func() (limits [MaxRadiusKm + 1]float64) {
+	for radiusKm := range limits {
+		limits[radiusKm] = findChordLimit(radiusKm)
+	}
+	return limits
+}()
+
+// GetChordLimit returns the least squared chord whose rounded distance is beyond radiusKm, which is at most MaxRadiusKm.
+func GetChordLimit(radiusKm int) float64 { return chordLimits[radiusKm] }
+
+// findChordLimit bisects the distance formula, so comparing with the limit always agrees with Distance.IsWithin.
+func findChordLimit(radiusKm int) float64 {
 	inside, outside := 0.0, 4.0
 	for math.Nextafter(inside, outside) < outside {
 		if middle := (inside + outside) / 2; ChordToDistance(middle).IsWithin(radiusKm) {

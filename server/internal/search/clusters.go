@@ -43,13 +43,7 @@ func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, vie
 	}
 	latitude := filter.Circle.Centre.Lat
 	buckets := newBucketGrid(area, measureDp(bucketSizeDp, zoom, latitude))
-	err := i.read(ctx, func(current *content) {
-		for near, hits := range current.scanJobs(filter) {
-			for _, each := range hits {
-				buckets.add(&near.identities[each.index], int(near.entries[each.index].salary))
-			}
-		}
-	})
+	err := i.read(ctx, func(current *content) { current.fillBuckets(filter, buckets) })
 	clusters := mergeOverlapping(buckets.listClusters(), measureDp(pinSpacingDp, zoom, latitude))
 	leastSeparable := measureDp(pinSpacingDp, maxZoom, latitude)
 	for index := range clusters {
@@ -57,6 +51,14 @@ func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, vie
 		clusters[index].IsSingleSpot = zoom == maxZoom || leastSeparable.covers(bounds.North-bounds.South, bounds.East-bounds.West)
 	}
 	return clusters, err
+}
+
+func (c *content) fillBuckets(filter JobFilter, buckets *bucketGrid) {
+	for near, hits := range c.scanJobs(filter) {
+		for _, each := range hits {
+			buckets.add(&near.identities[each.index], int(near.entries[each.index].salary))
+		}
+	}
 }
 
 // extent is a size in degrees.

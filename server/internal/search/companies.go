@@ -17,14 +17,17 @@ type company struct {
 	feedback   ranking.Feedback
 	name       termID
 	isVerified bool
+	// expiry is the Unix microsecond at which the oldest rating stops counting.
+	expiry int64
 }
 
+// companyTable stores each field in a slice of its own, so that the one a scan reads stays in the CPU cache.
 type companyTable struct {
-	rows      []company
-	indexByID map[uuid.UUID]int32
-
-	// expiries holds, for each row, the Unix microsecond at which its oldest rating stops counting.
-	expiries []int64
+	indexByID  map[uuid.UUID]int32
+	isVerified []bool
+	names      []termID
+	feedback   []ranking.Feedback
+	expiries   []int64
 	// earliestExpiry is at or before every value in expiries.
 	earliestExpiry int64
 }
@@ -37,17 +40,18 @@ func newCompanyTable() companyTable {
 func (t *companyTable) findOrAdd(id uuid.UUID) int32 {
 	index, found := t.indexByID[id]
 	if !found {
-		index = int32(len(t.rows))
+		index = int32(len(t.indexByID))
 		t.indexByID[id] = index
-		t.rows, t.expiries = append(t.rows, company{}), append(t.expiries, never)
+		t.isVerified, t.names = append(t.isVerified, false), append(t.names, 0)
+		t.feedback, t.expiries = append(t.feedback, ranking.Feedback{}), append(t.expiries, never)
 	}
 	return index
 }
 
-func (t *companyTable) put(id uuid.UUID, row company, expiry int64) {
+func (t *companyTable) put(id uuid.UUID, row company) {
 	index := t.findOrAdd(id)
-	t.rows[index], t.expiries[index] = row, expiry
-	t.earliestExpiry = min(t.earliestExpiry, expiry)
+	t.isVerified[index], t.names[index], t.feedback[index], t.expiries[index] = row.isVerified, row.name, row.feedback, row.expiry
+	t.earliestExpiry = min(t.earliestExpiry, row.expiry)
 }
 
 // listExpired returns the companies whose feedback includes a rating that has expired by now.
@@ -76,5 +80,5 @@ func (i *Index) GetFeedback(companyID uuid.UUID) ranking.Feedback {
 	if !found {
 		return ranking.Feedback{}
 	}
-	return current.companies.rows[index].feedback
+	return current.companies.feedback[index]
 }

@@ -16,72 +16,47 @@ type JobFilter struct {
 	Bounds    *geo.Bounds
 }
 
-// hit is an entry that passed a filter.
-type hit struct {
-	index        int
-	squaredChord float64
-}
-
 // jobMatcher is a JobFilter in the form that a scan tests.
 type jobMatcher struct {
-	centre      geo.Vector
-	chordLimit  float64
 	jobTypeBits uint8
 	minSalary   int32
 	keywords    []termSet
 	bounds      *geo.Bounds
-	companies   []company
+	companies   *companyTable
 }
 
-// scanJobs yields each cell in range, nearest first, with its jobs that pass filter. It reuses the slice of hits.
+// scanJobs yields each cell in range with its jobs that pass filter.
 func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []hit] {
 	matcher := jobMatcher{
-		centre:     filter.Circle.Centre.Vector(),
-		chordLimit: geo.FindChordLimit(filter.Circle.RadiusKm),
-		minSalary:  int32(filter.MinSalary),
-		keywords:   c.vocabulary.findKeywords(filter.Keywords),
-		bounds:     filter.Bounds,
-		companies:  c.companies.rows,
-	}
-	if len(filter.JobTypes) == 0 {
-		matcher.jobTypeBits = allJobTypeBits
+		minSalary: int32(filter.MinSalary),
+		keywords:  c.vocabulary.findKeywords(filter.Keywords),
+		bounds:    filter.Bounds,
+		companies: &c.companies,
 	}
 	for _, jobType := range filter.JobTypes {
 		matcher.jobTypeBits |= getJobTypeBit(jobType)
 	}
-	return func(yield func(nearCell, []hit) bool) {
-		var hits []hit
-		for _, near := range c.jobs.listCells(filter.Circle) {
-			if hits = matcher.appendHits(hits[:0], near.cell); len(hits) > 0 && !yield(near, hits) {
-				return
-			}
-		}
-	}
+	return c.jobs.scan(filter.Circle, matcher.keepMatches)
 }
 
-func (m *jobMatcher) appendHits(hits []hit, source *cell) []hit {
-	for index := range source.entries {
-		job := &source.entries[index]
-		squaredChord := m.centre.SquaredChord(job.vector)
-		if squaredChord >= m.chordLimit || job.jobTypeBit&m.jobTypeBits == 0 || job.salary < m.minSalary {
-			continue
-		}
-		employer := &m.companies[job.companyIndex]
-		if !employer.isVerified || m.bounds != nil && !m.bounds.Contains(source.identities[index].point) {
-			continue
-		}
-		if len(m.keywords) == 0 || m.hasKeywords(source.getTerms(job), employer.name) {
-			hits = append(hits, hit{index: index, squaredChord: squaredChord})
-		}
+// keepMatches applies one test at a time, because a short loop is several times faster than one that holds every test.
+func (m *jobMatcher) keepMatches(source *cell, hits []hit) []hit {
+	entries, isVerified := source.entries, m.companies.isVerified
+	hits = keepHits(hits, func(index int) bool { return isVerified[entries[index].companyIndex] })
+	if m.jobTypeBits != 0 {
+		hits = keepHits(hits, func(index int) bool { return entries[index].jobTypeBit&m.jobTypeBits != 0 })
+	}
+	if m.minSalary > 0 {
+		hits = keepHits(hits, func(index int) bool { return entries[index].salary >= m.minSalary })
+	}
+	if m.bounds != nil {
+		hits = keepHits(hits, func(index int) bool { return m.bounds.Contains(source.identities[index].point) })
+	}
+	for _, keyword := range m.keywords {
+		hits = keepHits(hits, func(index int) bool {
+			job := &entries[index]
+			return keyword.count(source.getTerms(job)) > 0 || keyword.contains(m.companies.names[job.companyIndex])
+		})
 	}
 	return hits
-}
-
-func (m *jobMatcher) hasKeywords(terms []termID, companyName termID) bool {
-	for _, keyword := range m.keywords {
-		if keyword.count(terms) == 0 && !keyword.contains(companyName) {
-			return false
-		}
-	}
-	return true
 }

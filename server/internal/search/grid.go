@@ -1,7 +1,6 @@
 package search
 
 import (
-	"cmp"
 	"math"
 	"slices"
 
@@ -137,30 +136,3 @@ func (c *cell) compact() {
 func (c *cell) getTerms(row *entry) []termID { return c.terms[row.termOffset:][:row.termCount] }
 
 func (c *cell) getSkills(row *entry) []termID { return c.terms[row.termOffset:][:row.skillCount] }
-
-// nearCell is a cell with a lower bound on the distance of its entries.
-type nearCell struct {
-	*cell
-	minDistance geo.Distance
-}
-
-// listCells returns the cells that may hold entries in circle, nearest first.
-func (g *grid) listCells(circle geo.Circle) []nearCell {
-	bounds, centre := circle.Bounds(), circle.Centre.Vector()
-	first, last := getCellKey(bounds.South, bounds.West), getCellKey(bounds.North, bounds.East)
-	var cells []nearCell
-	for row := first.row; row <= last.row; row++ {
-		for column := first.column; column <= last.column; column++ {
-			found := g.cells[cellKey{row: row, column: column}]
-			if found == nil {
-				continue
-			}
-			minDistance := geo.RoundKm(max(0, geo.ChordToKm(centre.SquaredChord(found.centre))-cellRadiusKm))
-			if minDistance.IsWithin(circle.RadiusKm) {
-				cells = append(cells, nearCell{cell: found, minDistance: minDistance})
-			}
-		}
-	}
-	slices.SortFunc(cells, func(a, b nearCell) int { return cmp.Compare(a.minDistance, b.minDistance) })
-	return cells
-}

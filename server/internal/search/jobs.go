@@ -6,7 +6,6 @@ import (
 
 	"aaspaas/internal/geo"
 	"aaspaas/internal/paging"
-	"aaspaas/internal/ranking"
 )
 
 // Sort names an order of jobs.
@@ -42,43 +41,27 @@ func (i *Index) SearchJobs(ctx context.Context, query JobQuery) (Page, error) {
 	if err != nil {
 		return Page{}, err
 	}
-	totalCount := 0
-	err = i.read(ctx, func(current *content) {
-		skills := current.vocabulary.findSkills(query.Seeker.Skills)
-		for near, hits := range current.scanJobs(query.Filter) {
-			totalCount += len(hits)
-			switch query.Sort {
-			case SortBest:
-				offerBest(top, near, hits, &query, skills, current.companies.rows)
-			case SortNearest:
-				offerNearest(top, near, hits)
-			case SortNewest:
-				offerNewest(top, near, hits)
-			}
-		}
-	})
+	var totalCount int
+	err = i.read(ctx, func(current *content) { totalCount = current.collectJobs(query, top) })
 	return cursors.finishPage(top, totalCount), err
 }
 
-func offerBest(top *topKeys, near nearCell, hits []hit, query *JobQuery, skills skillFilter, companies []company) {
-	radiusKm := query.Filter.Circle.RadiusKm
-	for _, each := range hits {
-		job := &near.entries[each.index]
-		feedback := companies[job.companyIndex].feedback
-		fit := ranking.Fit{
-			JobSkillCount: int(job.skillCount), MinExperience: int(job.experienceYears), SalaryMax: int(job.salary),
-			ExperienceYears: query.Seeker.ExperienceYears, ExpectedSalary: query.Seeker.ExpectedSalary,
-		}
-		// The same formulas with optimistic inputs rule out most jobs.
-		fit.MatchedSkillCount = fit.JobSkillCount - job.skillSignature.countAbsentFrom(skills.signature)
-		if !top.canAdmit(ranking.ComputeScore(ranking.ComputeMatchPct(fit), feedback, near.minDistance, radiusKm), near.minDistance) {
-			continue
-		}
-		fit.MatchedSkillCount = skills.count(near.getSkills(job))
-		distance := geo.ChordToDistance(each.squaredChord)
-		score := ranking.ComputeScore(ranking.ComputeMatchPct(fit), feedback, distance, radiusKm)
-		top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[each.index].id})
+// collectJobs offers the jobs that pass the filter to top, and returns their count.
+func (c *content) collectJobs(query JobQuery, top *topKeys) (totalCount int) {
+	var offer func(*topKeys, nearCell, []hit)
+	switch query.Sort {
+	case SortNearest:
+		offer = offerNearest
+	case SortNewest:
+		offer = offerNewest
+	default:
+		offer = newScorer(c, query).offerBest
 	}
+	for near, hits := range c.scanJobs(query.Filter) {
+		totalCount += len(hits)
+		offer(top, near, hits)
+	}
+	return totalCount
 }
 
 func offerNearest(top *topKeys, near nearCell, hits []hit) {

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"math"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -67,12 +66,11 @@ func (c *content) applyCompanies(rows pgx.Rows) error {
 	)
 	targets := []any{&id, &name, &row.isVerified, &row.feedback.RatingSum, &row.feedback.RatingCount, &oldestRatedAt}
 	return c.applyRows(rows, targets, func() {
-		row.name = c.vocabulary.internText(name)
-		expiry := never
+		row.name, row.expiry = c.vocabulary.internText(name), never
 		if oldestRatedAt.Valid {
-			expiry = oldestRatedAt.Time.Add(ranking.FeedbackWindow).UnixMicro()
+			row.expiry = oldestRatedAt.Time.Add(ranking.FeedbackWindow).UnixMicro()
 		}
-		c.companies.put(id.Bytes, row, expiry)
+		c.companies.put(id.Bytes, row)
 	})
 }
 
@@ -122,8 +120,6 @@ func (c *content) applySeekers(rows pgx.Rows) error {
 		c.seekers.add(identity{id: id.Bytes, point: point}, row, terms, len(terms))
 	})
 }
-
-const allJobTypeBits = math.MaxUint8
 
 func getJobTypeBit(jobType store.JobType) uint8 {
 	switch jobType {

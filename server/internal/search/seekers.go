@@ -2,6 +2,7 @@ package search
 
 import (
 	"context"
+	"iter"
 
 	"aaspaas/internal/geo"
 	"aaspaas/internal/paging"
@@ -38,41 +39,42 @@ func (i *Index) SearchSeekers(ctx context.Context, query SeekerQuery) (Page, err
 	if err != nil {
 		return Page{}, err
 	}
-	totalCount := 0
-	err = i.read(ctx, func(current *content) {
-		current.scanSeekers(query.Circle, query.Requirements.Skills, func(near nearCell, each hit, matchedSkillCount int) {
-			totalCount++
-			seeker := &near.entries[each.index]
-			score := float64(query.Requirements.ComputeMatchPct(matchedSkillCount, int(seeker.experienceYears), int(seeker.salary)))
-			if top.canAdmit(score, near.minDistance) {
-				top.offer(sortKey{Score: score, Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
-			}
-		})
-	})
+	var totalCount int
+	err = i.read(ctx, func(current *content) { totalCount = current.collectSeekers(query, top) })
 	return cursors.finishPage(top, totalCount), err
 }
 
+// collectSeekers offers the seekers that query selects to top, and returns their count.
+func (c *content) collectSeekers(query SeekerQuery, top *topKeys) (totalCount int) {
+	skills := c.vocabulary.findSkills(query.Requirements.Skills)
+	for near, hits := range c.scanSeekers(query.Circle, skills) {
+		totalCount += len(hits)
+		for _, each := range hits {
+			seeker := &near.entries[each.index]
+			matchPct := query.Requirements.ComputeMatchPct(skills.count(near.getSkills(seeker)), int(seeker.experienceYears), int(seeker.salary))
+			if score := float64(matchPct); top.canAdmit(score, near.minDistance) {
+				top.offer(sortKey{Score: score, Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
+			}
+		}
+	}
+	return totalCount
+}
+
 // CountSeekers returns how many seekers in circle have one of skills.
-func (i *Index) CountSeekers(ctx context.Context, circle geo.Circle, skills []string) (int, error) {
-	count := 0
-	err := i.read(ctx, func(current *content) {
-		current.scanSeekers(circle, skills, func(nearCell, hit, int) { count++ })
+func (i *Index) CountSeekers(ctx context.Context, circle geo.Circle, skills []string) (count int, err error) {
+	err = i.read(ctx, func(current *content) {
+		for _, hits := range current.scanSeekers(circle, current.vocabulary.findSkills(skills)) {
+			count += len(hits)
+		}
 	})
 	return count, err
 }
 
-func (c *content) scanSeekers(circle geo.Circle, skillNames []string, visit func(near nearCell, each hit, matchedSkillCount int)) {
-	centre, chordLimit, skills := circle.Centre.Vector(), geo.FindChordLimit(circle.RadiusKm), c.vocabulary.findSkills(skillNames)
-	for _, near := range c.seekers.listCells(circle) {
-		for index := range near.entries {
-			seeker := &near.entries[index]
-			squaredChord := centre.SquaredChord(seeker.vector)
-			if squaredChord >= chordLimit || seeker.skillSignature&skills.signature == 0 {
-				continue
-			}
-			if matchedSkillCount := skills.count(near.getSkills(seeker)); matchedSkillCount > 0 {
-				visit(near, hit{index: index, squaredChord: squaredChord}, matchedSkillCount)
-			}
-		}
-	}
+// scanSeekers yields each cell in range with its seekers who have one of skills.
+func (c *content) scanSeekers(circle geo.Circle, skills skillFilter) iter.Seq2[nearCell, []hit] {
+	return c.seekers.scan(circle, func(source *cell, hits []hit) []hit {
+		entries := source.entries
+		hits = keepHits(hits, func(index int) bool { return entries[index].skillSignature&skills.signature != 0 })
+		return keepHits(hits, func(index int) bool { return skills.count(source.getSkills(&entries[index])) > 0 })
+	})
 }

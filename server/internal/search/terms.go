@@ -30,10 +30,12 @@ func (s termSet) count(terms []termID) int {
 // signature hashes a set of skills to one bit each. A clear bit proves that a skill is absent.
 type signature uint64
 
+const signatureBitCount = 64
+
 func computeSignature(skills []termID) signature {
 	var result signature
 	for _, skill := range skills {
-		result |= 1 << (skill % 64)
+		result |= 1 << (skill % signatureBitCount)
 	}
 	return result
 }
