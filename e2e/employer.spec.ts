@@ -121,10 +121,9 @@ test('a minimum salary above the maximum is refused beside the field', async ({
   await page.getByLabel('Minimum salary').fill('30000');
   await phone.tap('Save changes');
 
-  const message = page.getByText(
-    'The lowest salary cannot be above the highest.',
-  );
-  await expect(message).toBeInViewport();
+  const message = 'The lowest salary cannot be above the highest.';
+  await expect(page.getByText(message, { exact: true })).toBeVisible();
+  await expect(page.getByText(`Minimum salary: ${message}`)).toBeInViewport();
   await expect(page.getByLabel('Minimum salary')).toBeFocused();
 });
 

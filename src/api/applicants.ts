@@ -34,15 +34,15 @@ export function useApplicants(
   return useInfiniteQuery({
     ...cursorPagingOptions,
     queryKey: [...listsKey, jobId, filter.stage, filter.sort],
-    // The old order stays on screen until the new one arrives; another stage starts empty.
-    placeholderData: (data, query) =>
-      query?.queryKey.at(-2) === filter.stage ? data : undefined,
     queryFn: ({ pageParam: cursor }) =>
       readData(
         api.GET('/jobs/{id}/applications', {
           params: { path: { id: jobId }, query: { ...filter, cursor } },
         }),
       ),
+    // The old order stays on screen until the new one arrives; another stage starts empty.
+    placeholderData: (data, query) =>
+      query?.queryKey.at(-2) === filter.stage ? data : undefined,
   });
 }
 

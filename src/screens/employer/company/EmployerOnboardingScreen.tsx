@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateCompany, useSetCompanyLogo } from '../../../api/company';
 import { getErrorMessage } from '../../../api/errors';
-import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../../components/IconButton';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { TabHeader } from '../../../components/ScreenHeader';

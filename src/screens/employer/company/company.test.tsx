@@ -56,7 +56,9 @@ test('onboarding shows the refusal of a GSTIN at that field', async () => {
   expect(
     await screen.findByText('A GSTIN has 15 characters.'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Please check: GSTIN')).toBeOnTheScreen();
+  expect(
+    screen.getByText('GSTIN: A GSTIN has 15 characters.'),
+  ).toBeOnTheScreen();
 });
 
 test('onboarding resumes after a restart', async () => {

@@ -23,8 +23,6 @@ export function DashboardScreen() {
   const jobs = useCompanyJobs();
   const [menuJob, setMenuJob] = useState<Job>();
   const isHidden = company !== undefined && company.status !== 'verified';
-  // Below the status notice, the button of the empty state would be off a small screen.
-  const hasTitleRow = isHidden || Boolean(jobs.data?.pages[0].items.length);
 
   function refetchDashboard() {
     refetchCompany();
@@ -57,14 +55,13 @@ export function DashboardScreen() {
         header={
           <Column gap="md">
             {isHidden && <CompanyStatusNotice company={company} />}
-            {hasTitleRow && (
-              <Row isSpread isWrapping>
-                <Text role="heading" variant="section">
-                  {t('employer:dashboard.title')}
-                </Text>
-                {postButton}
-              </Row>
-            )}
+
+            <Row isSpread isWrapping>
+              <Text role="heading" variant="section">
+                {t('employer:dashboard.title')}
+              </Text>
+              {postButton}
+            </Row>
           </Column>
         }
         renderItem={job => (
@@ -81,9 +78,7 @@ export function DashboardScreen() {
             satelliteIcon="account"
             title={t('employer:dashboard.emptyTitle')}
             message={t('employer:dashboard.emptyBody')}
-          >
-            {!hasTitleRow && postButton}
-          </EmptyState>
+          />
         }
       />
       {menuJob && (

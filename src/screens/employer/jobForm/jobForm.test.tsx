@@ -47,9 +47,7 @@ test('a draft with an unreadable salary is not saved', async () => {
 
   await pressControl('Save draft');
 
-  expect(
-    await screen.findByText('Please check: Minimum salary'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^Minimum salary: /)).toBeOnTheScreen();
 });
 
 test('publishing names every missing field', async () => {

@@ -16,14 +16,17 @@ export function FormErrorSummary<Values extends FieldValues>({
 }: FormErrorSummaryProps<Values>) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  const fields = Object.keys(labels)
-    .filter(name => errors[name])
-    .map(name => labels[name])
-    .join(', ');
+  const names = Object.keys(labels).filter(name => errors[name]);
+  const fields = names.map(name => labels[name]).join(', ');
+  if (names.length === 0) {
+    return <ErrorMessage message={errors.root?.message} />;
+  }
   return (
     <ErrorMessage
       message={
-        fields ? t('employer:checkFields', { fields }) : errors.root?.message
+        names.length === 1
+          ? `${fields}: ${errors[names[0]]?.message}`
+          : t('employer:checkFields', { fields })
       }
     />
   );

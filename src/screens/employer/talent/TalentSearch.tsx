@@ -4,10 +4,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Company, Job } from '../../../api/schema';
 import { useTalentSearch } from '../../../api/talent';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { ScrollContent } from '../../../components/Screen';
+import { SkillPicker } from '../../../components/SkillPicker';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme';
@@ -93,15 +92,13 @@ export function TalentSearch({ company, job, jobSelector }: TalentSearchProps) {
       ) : (
         <ScrollContent>
           {header}
-          <EmptyState
-            icon="account-search"
-            title={t('hiring:talent.skillsTitle')}
-          >
-            <Button
-              label={t('hiring:talent.chooseSkills')}
-              onPress={() => setEditedPart('skills')}
-            />
-          </EmptyState>
+          <SkillPicker
+            label={t('hiring:talent.skillsTitle')}
+            value={skills}
+            onChange={newSkills =>
+              setChanges({ ...criteria, skills: newSkills })
+            }
+          />
         </ScrollContent>
       )}
       {editedPart && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCompany,
@@ -87,12 +87,27 @@ test('an empty result offers a wider radius', async () => {
 test('a company without open jobs searches by skills', async () => {
   renderTalent({ 'GET /company/jobs': buildPage([]) });
 
-  await pressControl('Choose skills');
   await pressControl('Billing', 'checkbox');
-  await pressControl('Show people');
 
   expect(await screen.findByText('Priya Kale')).toBeOnTheScreen();
   expect(screen.getByText('Post a job to invite')).toBeOnTheScreen();
+});
+
+test('an added skill joins the skills of the job', async () => {
+  const { requests } = renderTalent({
+    'GET /skills': buildPage([{ id: 'tally', label: 'Tally' }]),
+  });
+
+  await pressControl('Add skill');
+  await pressControl('Tally', 'checkbox');
+  await pressControl('Show people');
+
+  await waitFor(() =>
+    expect(requests.at(-1).query.getAll('skills')).toEqual([
+      'Billing',
+      'Tally',
+    ]),
+  );
 });
 
 test('a pending company is told when search opens', async () => {
