@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"aaspaas/internal/store"
 )
@@ -26,6 +27,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*DB, e
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = maxConnections
+	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		pgxuuid.Register(connection.TypeMap()) // Otherwise pgx formats each uuid.UUID as text and parses it again.
+		return nil
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create pool: %w", err)

@@ -16,9 +16,9 @@ const (
 	tileSizeDp = 256
 	// pinSpacingDp keeps pins of up to 60 dp apart, horizontally or vertically.
 	pinSpacingDp = 64
-	bucketSizeDp = 80
+	bucketSizeDp = 48
 	// maxBucketsPerSide bounds the response when the viewport is absent or larger than a screen.
-	maxBucketsPerSide = 20
+	maxBucketsPerSide = 32
 )
 
 // Cluster is one pin of the map.

@@ -3,6 +3,7 @@ package search
 import (
 	"context"
 	"iter"
+	"sort"
 
 	"aaspaas/internal/geo"
 	"aaspaas/internal/paging"
@@ -49,15 +50,27 @@ func (c *content) collectSeekers(query SeekerQuery, top *topKeys) (totalCount in
 	skills := c.vocabulary.findSkills(query.Requirements.Skills)
 	for near, hits := range c.scanSeekers(query.Circle, skills) {
 		totalCount += len(hits)
-		for _, each := range hits {
-			seeker := &near.entries[each.index]
-			matchPct := query.Requirements.ComputeMatchPct(skills.count(near.getSkills(seeker)), int(seeker.experienceYears), int(seeker.salary))
-			if score := float64(matchPct); top.canAdmit(score, near.minDistance) {
-				top.offer(sortKey{Score: score, Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
-			}
-		}
+		query.Requirements.offerSeekers(top, near, hits, skills)
 	}
 	return totalCount
+}
+
+// offerSeekers rules out the seekers whose signature lacks too many skills, and scores the rest.
+func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []hit, skills skillFilter) {
+	entries, skillCount := near.entries, len(r.Skills)
+	minMatchedCount := sort.Search(skillCount+1, func(matchedCount int) bool {
+		return top.canAdmit(float64(r.ComputeMatchPct(matchedCount, r.MinExperience, r.SalaryMax)), near.minDistance)
+	})
+	hits = keepHits(hits, func(index int) bool {
+		return skillCount-skills.signature.countAbsentFrom(entries[index].skillSignature) >= minMatchedCount
+	})
+	for _, each := range hits {
+		seeker := &entries[each.index]
+		score := float64(r.ComputeMatchPct(skills.count(near.getSkills(seeker)), int(seeker.experienceYears), int(seeker.salary)))
+		if top.canAdmit(score, near.minDistance) {
+			top.offer(sortKey{Score: score, Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
+		}
+	}
 }
 
 // CountSeekers returns how many seekers in circle have one of skills.
