@@ -141,3 +141,16 @@ test('the privacy notice can be read before signing in', async ({
 
   await expect(page.getByText(/a keyed hash/)).toBeVisible();
 });
+
+test('a seeker reports a job', async ({ phone, page, backend }) => {
+  const job = await publishJob(await createRecruiter(backend));
+  await phone.launch(await createSeeker(backend), {
+    link: `aaspaas://jobs/${job.id}`,
+  });
+
+  await phone.tap('Report this job');
+  await phone.tap('They asked me for money', 'radio');
+  await phone.tap('Send report');
+
+  await expect(page.getByText(/Report sent/)).toBeVisible();
+});

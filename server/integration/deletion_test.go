@@ -63,6 +63,7 @@ func TestDeletionLeavesNothingOfASeekerInAnyTable(t *testing.T) {
 	hiring.scheduleInterviewAtEleven(2, object{"interview_note": "Sneha, ask for Meera"})
 	recruiter.setStage(hiring.application.ID, api.StageInterviewed)
 	recruiter.requestFeedback(hiring.application.ID, object{"note": "Sneha was on time"}).expectStatus(201)
+	seeker.post("/disputes", object{"subject_type": "job", "subject_id": job.ID, "reason": "fake", "note": "This is Sneha"}).expectStatus(201)
 
 	seeker.expectErasedByDeletion(
 		"Sneha", seeker.phone[3:], seekerAddress, storedJPEGPrefix, "18.512345", "73.812345", "Mayur Colony", payout.DestinationMasked,

@@ -57,6 +57,14 @@ func TestRecruiterIsToldOfVerificationApplicantAndWithdrawal(t *testing.T) {
 	})
 }
 
+func TestSuspendedCompanySeesNoApplicantName(t *testing.T) {
+	hiring := startHiring(t)
+
+	hiring.server.suspendCompany(hiring.recruiter)
+
+	hiring.recruiter.get("/notifications").expectStatus(200).expectNoText("Priya")
+}
+
 func TestClosingAJobNotifiesEachApplicant(t *testing.T) {
 	hiring := startHiring(t)
 	otherSeeker := hiring.server.createSeeker()

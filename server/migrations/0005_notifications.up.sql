@@ -22,7 +22,7 @@ LANGUAGE sql IMMUTABLE AS $$
 $$;
 
 -- The tables of this file have no foreign keys, so that notifying a user never waits for a lock on that user.
--- Names are joined when a notification is read, so none outlives its account.
+-- Names are looked up when a notification is read, so none outlives its account.
 CREATE TABLE notifications (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL,
@@ -36,16 +36,22 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_user ON notifications (user_id, created_at DESC, id DESC);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read AND NOT is_muted;
-CREATE INDEX notifications_created ON notifications (created_at);
+CREATE INDEX notifications_created ON notifications USING brin (created_at);
 
+-- Subqueries run only for the rows of one page. With joins, a generic plan may read all of a user's rows.
 CREATE VIEW notification_details AS
-SELECT n.*, j.title AS job_title, j.location_label AS job_location, c.name AS company_name,
-    p.name AS applicant_name, a.interview_note
-FROM notifications n
-LEFT JOIN jobs j ON j.id = n.job_id
-LEFT JOIN companies c ON c.id = j.company_id
-LEFT JOIN applications a ON a.id = n.application_id
-LEFT JOIN seeker_profiles p ON p.user_id = a.seeker_id;
+SELECT n.*,
+    coalesce((SELECT j.title FROM jobs j WHERE j.id = n.job_id), '')::text AS job_title,
+    coalesce((SELECT j.location_label FROM jobs j WHERE j.id = n.job_id), '')::text AS job_location,
+    coalesce((SELECT c.name FROM jobs j JOIN companies c ON c.id = j.company_id WHERE j.id = n.job_id), '')::text AS company_name,
+    coalesce((SELECT a.interview_note FROM applications a WHERE a.id = n.application_id), '')::text AS interview_note,
+    coalesce((
+        SELECT p.name FROM applications a
+        JOIN seeker_profiles p ON p.user_id = a.seeker_id
+        JOIN jobs j ON j.id = a.job_id JOIN companies c ON c.id = j.company_id
+        WHERE a.id = n.application_id AND c.status <> 'suspended'
+    ), '')::text AS applicant_name
+FROM notifications n;
 
 -- PostgreSQL delivers these signals at commit, to every replica. Package live reads them.
 CREATE FUNCTION signal_notification() RETURNS trigger LANGUAGE plpgsql AS $$

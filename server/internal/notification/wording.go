@@ -30,15 +30,18 @@ func newWording(row store.NotificationDetail, language i18n.Language) (wording, 
 		idPrefix += data.Variant + "."
 	}
 	params := i18n.Params{
-		"Job":         textOr(row.JobTitle, ""),
-		"Location":    textOr(row.JobLocation, ""),
-		"Company":     textOr(row.CompanyName, ""),
-		"Applicant":   textOr(row.ApplicantName, i18n.MessageID("notification.anonymous_applicant")),
-		"Note":        textOr(row.InterviewNote, ""),
+		"Job":         row.JobTitle,
+		"Location":    row.JobLocation,
+		"Company":     row.CompanyName,
+		"Applicant":   row.ApplicantName,
+		"Note":        row.InterviewNote,
 		"Amount":      i18n.FormatRupees(data.AmountINR),
 		"Destination": data.MaskedDestination,
 		"PayoutID":    data.PayoutID,
 		"Reason":      data.Reason,
+	}
+	if row.ApplicantName == "" {
+		params["Applicant"] = i18n.MessageID("notification.anonymous_applicant")
 	}
 	if !data.InterviewAt.IsZero() {
 		params["Time"] = formatTime(data.InterviewAt, language)
@@ -48,13 +51,6 @@ func newWording(row store.NotificationDetail, language i18n.Language) (wording, 
 
 func (w wording) translate(part string) string {
 	return i18n.Translate(w.language, w.idPrefix+part, w.params)
-}
-
-func textOr(text *string, fallback any) any {
-	if text == nil {
-		return fallback
-	}
-	return *text
 }
 
 // formatTime returns an instant in IST, such as "12 Jan, 10:30 am".

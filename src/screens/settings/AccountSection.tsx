@@ -40,6 +40,8 @@ export function AccountSection() {
         title={t('settings:signOut.title')}
         message={t('settings:signOut.body')}
         confirmLabel={t('common:action.signOut')}
+        // Passed only for its progress, because signing out also works offline.
+        mutation={signOut.isPending ? signOut : undefined}
         onConfirm={() => signOut.mutate()}
       />
     </ListSection>
