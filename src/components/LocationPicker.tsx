@@ -81,12 +81,6 @@ export function LocationPicker({
           <StatusNotice status={picker.status} />
           {value ? (
             <Card style={styles.mapCard}>
-              <PinMap
-                position={value}
-                kind={kind}
-                onChange={picker.movePin}
-                style={styles.map}
-              />
               <Row gap="md" style={styles.caption}>
                 <Icon name="map-marker-check" color="link" />
                 <Column isFlexible>
@@ -100,6 +94,12 @@ export function LocationPicker({
                   </Text>
                 </Column>
               </Row>
+              <PinMap
+                position={value}
+                kind={kind}
+                onChange={picker.movePin}
+                style={styles.map}
+              />
             </Card>
           ) : (
             <MapPlaceholder kind={kind} />
@@ -150,7 +150,7 @@ function StatusNotice({ status }: { status: LocationStatus }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   mapCard: { gap: 0, padding: 0, overflow: 'hidden' },
-  map: { borderRadius: 0 },
+  map: { height: 200, borderRadius: 0 },
   caption: { padding: spacing.md },
   placeholder: {
     alignItems: 'center',

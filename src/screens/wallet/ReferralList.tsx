@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../api/errors';
 import type { useReferrals } from '../../api/referrals';
 import type { Referral } from '../../api/schema';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/Field';
-import { getErrorMessage } from '../../api/errors';
 import { ListRow, ListSection } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonBlock } from '../../components/Skeleton';

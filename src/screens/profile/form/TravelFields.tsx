@@ -15,7 +15,7 @@ import type { ProfileFormValues } from './profileForm';
 import { TravelModePicker } from './TravelModePicker';
 
 const COMMUTE_STEP_MINUTES = 5;
-const COMMUTE_PRESETS = [30, 45, 60, 90];
+const COMMUTE_PRESETS = [30, 60, 90];
 
 /** Reads the histogram around the home in the form. Without a home, it has no data. */
 export function useHomeHistogram() {

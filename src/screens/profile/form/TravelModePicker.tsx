@@ -52,7 +52,7 @@ export function TravelModePicker({ value, onChange }: TravelModePickerProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   option: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: 55,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
