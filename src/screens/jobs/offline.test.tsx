@@ -82,11 +82,14 @@ test('a search that is not cached leads back to the last feed', async () => {
 });
 
 test('the cached feed shows before any response arrives', async () => {
-  jest.useFakeTimers();
+  let failRequests;
+  const response = new Promise((_, reject) => (failRequests = reject));
 
-  await restartApp({ fetch: neverRespond });
+  await restartApp({ fetch: () => response });
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();
+  // Ends the requests, whose timeouts would outlive the test.
+  await act(async () => failRequests(new TypeError('connection closed')));
 });
 
 test('the details of a feed page load in one request', async () => {

@@ -22,7 +22,7 @@ import { CompanySection, DescriptionSection, PerksSection } from './sections';
 export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
   const { t } = useTranslation();
   const query = useJobDetail(route.params.jobId);
-  const home = getHome(useProfile().data);
+  const profile = useProfile().data;
   const isBannerVisible = useIsBannerVisible(query);
   const detail = query.data;
 
@@ -46,10 +46,10 @@ export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
     >
       <MapLayout
         detail={detail}
-        home={home}
+        profile={profile}
         isUnderStatusBar={!isBannerVisible}
       >
-        <JobSummary detail={detail} home={home} />
+        <JobSummary detail={detail} home={getHome(profile)} />
         {job.status === 'closed' && (
           <Notice
             tone="warning"

@@ -9,13 +9,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { JobDetail } from '../../../api/schema';
+import type { JobDetail, Profile } from '../../../api/schema';
 import { IconButton } from '../../../components/IconButton';
 import { CommuteMap } from '../../../components/map/CommuteMap';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStylesHook, spacing } from '../../../theme';
-import type { Position } from '../../../utils/geo';
+import { getLocality } from '../../../utils/placeLabel';
+import { getHome } from '../getHome';
 import { SaveJobButton } from '../SaveJobButton';
 import { ShareJobButton } from './ShareJobButton';
 
@@ -26,7 +27,7 @@ const FADE_OFFSETS = [60, 130];
 
 interface MapLayoutProps {
   detail: JobDetail;
-  home?: Position;
+  profile?: Profile;
   isUnderStatusBar: boolean;
   children: ReactNode;
 }
@@ -34,7 +35,7 @@ interface MapLayoutProps {
 /** Scrolls the map and children under a toolbar, which turns opaque as the map leaves. */
 export function MapLayout({
   detail,
-  home,
+  profile,
   isUnderStatusBar,
   children,
 }: MapLayoutProps) {
@@ -73,7 +74,11 @@ export function MapLayout({
       </Row>
       <Animated.ScrollView onScroll={trackScroll} scrollEventThrottle={16}>
         <CommuteMap
-          home={home}
+          home={getHome(profile)}
+          captions={{
+            home: profile?.home_label && getLocality(profile.home_label),
+            workplace: getLocality(job.location_label),
+          }}
           workplace={{ lat: job.lat, lng: job.lng }}
           topInset={topInset + spacing.xxxl}
           style={{ height: topInset + MAP_HEIGHT }}
