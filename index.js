@@ -1,6 +1,7 @@
+// The entry point of release builds. Debug builds start from dev/phone.js.
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
-import { App } from './src/App';
+import { ReleaseRoot } from './src/services/native/NativeRoot';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(appName, () => ReleaseRoot);
