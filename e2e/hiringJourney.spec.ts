@@ -1,4 +1,4 @@
-import { openCompanyAsStaff } from './support/backoffice';
+import { openCompany, signInStaff } from './support/backOffice';
 import { allocateEmptyPosition, createSeeker } from './support/builders';
 import { expect, test } from './support/fixtures';
 
@@ -6,7 +6,6 @@ test('a recruiter signs up, is verified by staff, and hires a seeker', async ({
   phone,
   page,
   backend,
-  server,
 }) => {
   test.slow();
   const position = allocateEmptyPosition();
@@ -52,7 +51,8 @@ test('a recruiter signs up, is verified by staff, and hires a seeker', async ({
   });
 
   await test.step('staff verify the company', async () => {
-    await openCompanyAsStaff(page, server, 'Tapti Valley Stores');
+    await signInStaff(page, backend);
+    await openCompany(page, 'Tapti Valley Stores');
     await page.getByRole('button', { name: 'Verify' }).click();
     await expect(page.getByText('Verified', { exact: true })).toBeVisible();
   });

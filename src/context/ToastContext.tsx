@@ -26,7 +26,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), DURATION_MS[toast.kind]);
+    // The timer can fire after a newer toast was set and before the cleanup has run.
+    const hideToast = () =>
+      setToast(current => (current === toast ? null : current));
+    const timer = setTimeout(hideToast, DURATION_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [toast]);
 
