@@ -80,7 +80,8 @@ export function JobSummary({ detail, home }: JobSummaryProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   logo: {
     alignSelf: 'flex-start',
-    marginTop: -LOGO_SIZE / 2,
+    // Any more overlap with the map would cover the caption of a pin.
+    marginTop: -spacing.md,
     padding: 3,
     borderRadius: spacing.lg + 3,
     backgroundColor: colors.page,
