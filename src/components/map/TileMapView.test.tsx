@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
+import { buildMapProps, KOTHRUD } from '../../../test/builders/map';
 import {
   dragMap,
   layOutMap,
@@ -10,7 +11,6 @@ import {
   MAP_SIZE,
   performGesture,
 } from '../../../test/map';
-import { buildMapProps, KOTHRUD } from '../../../test/builders/map';
 import type { MapHandle } from '../../services/map';
 import { TileMapView } from './TileMapView';
 
