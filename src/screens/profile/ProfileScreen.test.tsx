@@ -85,7 +85,7 @@ test('an editor sends only its own fields', async () => {
   );
   await userEvent.press(screen.getByText('Save'));
 
-  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
   expect(
     requests.find(request => request.route === 'PATCH /profile').body,
   ).toEqual({ experience_years: 3 });

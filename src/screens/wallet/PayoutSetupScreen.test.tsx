@@ -52,7 +52,9 @@ async function confirmAndFail() {
 
 async function cancelConfirmation() {
   await press('Cancel');
-  await waitFor(() => expect(screen.queryByText('Cancel')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Cancel')).not.toBeOnTheScreen(),
+  );
 }
 
 test('proposes no more than is left of the daily limit', async () => {
