@@ -11,6 +11,10 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
+function formatPhone(phone: string): string {
+  return `+91 ${phone.slice(0, 5)} ${phone.slice(5)}`;
+}
+
 async function confirmWithReason(page: Page, label: string, reason: string) {
   const dialog = page.getByRole('dialog');
   await dialog.getByRole('textbox').fill(reason);
@@ -74,7 +78,7 @@ test('staff refuse a payout, and the balance returns', async ({
   await page.getByRole('link', { name: 'Payouts' }).click();
 
   await page
-    .getByRole('row', { name: seeker.phone })
+    .getByRole('row', { name: formatPhone(seeker.phone) })
     .getByRole('button', { name: 'Refuse' })
     .click();
   await confirmWithReason(page, 'Refuse', 'The name does not match');
@@ -92,7 +96,7 @@ test('staff close a reported job', async ({ page, backend }) => {
   await signInStaff(page, backend);
   await page.getByRole('link', { name: 'Disputes' }).click();
   await page
-    .getByRole('row', { name: seeker.phone })
+    .getByRole('row', { name: formatPhone(seeker.phone) })
     .getByRole('link', { name: 'Review' })
     .click();
 

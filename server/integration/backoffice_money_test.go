@@ -60,6 +60,6 @@ func TestReferralSearchTakesTheCodeOrPhoneOfTheReferrer(t *testing.T) {
 	staff := server.signInStaff()
 
 	for _, text := range []string{referrer.getProfile().ReferralCode, referrer.phone[3:]} {
-		staff.open("/referrals?tab=all&q="+text).expectPage(200, referee.phone[3:]).expectNoText(otherReferee.phone[3:])
+		staff.open("/referrals?tab=all&q="+text).expectPage(200, referee.phone[8:]+"<").expectNoText(otherReferee.phone[8:] + "<")
 	}
 }

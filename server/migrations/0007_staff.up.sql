@@ -77,5 +77,6 @@ LEFT JOIN payouts p ON p.id = d.subject_id;
 
 -- The queues of the back office.
 CREATE INDEX companies_status ON companies (status, created_at, id);
+CREATE INDEX companies_created ON companies (created_at, id);
 CREATE INDEX companies_gstin ON companies (gstin) WHERE gstin IS NOT NULL;
 CREATE INDEX referrals_status ON referrals (status, created_at, id);

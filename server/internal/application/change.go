@@ -54,7 +54,9 @@ func (s *Service) ChangeStage(ctx context.Context, caller auth.Caller, applicati
 		if change.Stage == store.StageWithdrawn {
 			return notification.CreateForCompany(ctx, tx, current.companyID, notification.ApplicationWithdrawn(current.JobID, applicationID), now)
 		}
-		// An application without a seeker is never active, so SeekerID is set here.
+		if current.SeekerID == nil {
+			return nil
+		}
 		event := notification.StageChanged(current.JobID, applicationID, change.Stage, update.InterviewAt)
 		return notification.Create(ctx, tx, *current.SeekerID, event, now)
 	})

@@ -11,6 +11,7 @@ import (
 	"log/slog"
 	"net/http"
 	"path"
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -20,13 +21,16 @@ import (
 
 const avatarHueCount = 6
 
+var mobilePattern = regexp.MustCompile(`^\+91(\d{5})(\d{5})$`)
+
 //go:embed partials.html
 var partialsSource string
 
 var sharedFuncs = template.FuncMap{
 	"formatNumber": i18n.FormatNumber,
 	"formatRupees": i18n.FormatRupees,
-	"formatSalary": FormatSalary,
+	"formatSalary": formatSalary,
+	"formatPhone":  formatPhone,
 	"getInitials":  getInitials,
 	"getAvatarHue": func(name string) uint32 { return crc32.ChecksumIEEE([]byte(name)) % avatarHueCount },
 	"buildParams":  BuildParams,
@@ -70,13 +74,16 @@ func DescribeError(r *http.Request, err error, language i18n.Language) (status i
 	return http.StatusInternalServerError, i18n.Translate(language, "error.internal", nil)
 }
 
-// FormatSalary formats a range, or one amount when both ends are equal.
-func FormatSalary(salaryMin, salaryMax int) string {
+// formatSalary formats a range, or one amount when both ends are equal.
+func formatSalary(salaryMin, salaryMax int) string {
 	if salaryMin == salaryMax {
 		return i18n.FormatRupees(salaryMin)
 	}
 	return i18n.FormatRupees(salaryMin) + " – " + i18n.FormatNumber(salaryMax)
 }
+
+// formatPhone groups an E.164 mobile number as +91 98765 43210, and returns other text unchanged.
+func formatPhone(phone string) string { return mobilePattern.ReplaceAllString(phone, "+91 $1 $2") }
 
 func getInitials(name string) string {
 	var initials []rune

@@ -2,7 +2,7 @@
 
 {{define "content"}}
 <a class="back" href="/disputes">{{template "icon" "back"}}Disputes</a>
-<h1>{{formatEnum .SubjectType}} report: {{formatEnum .Reason}}</h1>
+<div><h1>{{formatEnum .Reason}}</h1><p class="secondary-text">A report on a {{.SubjectType}}.</p></div>
 <div class="columns">
   <div class="stack">
     {{if gt .OpenReportCount 1}}

@@ -14,7 +14,7 @@
     {{if $form.IsCodeSent}}
     <input type="hidden" name="phone" value="{{$form.Phone}}">
     <label class="field">
-      {{translate $language "web.delete.code" "Phone" $form.Phone}}
+      {{translate $language "web.delete.code" "Phone" (formatPhone $form.Phone)}}
       <input name="code" inputmode="numeric" autocomplete="one-time-code" maxlength="12" required autofocus {{if $form.Error}}aria-invalid="true"{{end}}>
     </label>
     {{template "error" $form.Error}}

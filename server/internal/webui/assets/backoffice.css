@@ -123,6 +123,9 @@
   outline: 0;
   background: none;
 }
+.search ::placeholder {
+  color: var(--text-secondary);
+}
 .search .button {
   padding: 0 12px;
 }
@@ -138,12 +141,6 @@
 .table {
   padding: 0;
   overflow-x: auto;
-}
-.table h2 {
-  padding: 16px 20px 4px;
-}
-.table > p {
-  padding: 4px 20px 20px;
 }
 table {
   width: 100%;
@@ -204,7 +201,7 @@ td .badge,
 }
 .facts {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
   gap: 16px;
 }
 .facts dt {
@@ -252,6 +249,13 @@ details p {
   background: var(--card);
   color: inherit;
   text-align: center;
+}
+/* A click outside an open dialog only closes it. */
+body:has(:popover-open) {
+  pointer-events: none;
+}
+.dialog:popover-open {
+  pointer-events: auto;
 }
 .dialog::backdrop {
   background: rgb(0 0 0 / 50%);
@@ -325,25 +329,48 @@ details p {
   .totals .card {
     padding: 12px;
   }
+  h1 {
+    font-size: 1.125rem;
+  }
+  .toolbar > .chips:has(.button) {
+    display: grid;
+    flex-grow: 1;
+    grid-template-columns: 1fr 1fr;
+  }
+  .toolbar .chips > form {
+    display: grid;
+    grid-column: span 2;
+  }
   thead {
     display: none;
   }
   tr {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 8px 20px;
-    align-items: center;
-    padding: 16px 20px;
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 12px;
+    align-items: start;
+    padding: 16px;
   }
   tr + tr {
     border-top: 1px solid var(--divider);
   }
-  tr > td:is(:first-child, :last-child, *) {
-    max-width: 100%;
+  table tr > td {
+    max-width: none;
     padding: 0;
     border: 0;
+    overflow-wrap: anywhere;
   }
-  td:first-child {
-    width: 100%;
+  td .badge,
+  td.nowrap {
+    white-space: normal;
+  }
+  td:empty {
+    display: none;
+  }
+  td:has(.row, details, .actions) {
+    grid-column: span 2;
+  }
+  .actions > .button {
+    flex: 1;
   }
 }

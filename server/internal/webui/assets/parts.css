@@ -173,6 +173,10 @@
   text-align: start;
   overflow-wrap: anywhere;
 }
+.notice a {
+  color: inherit;
+  text-decoration: underline;
+}
 .notice .icon {
   margin-top: 1px;
 }

@@ -79,6 +79,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap: pretty;
 }
 h1,
 h2,

@@ -8,7 +8,7 @@
       {{range $entry := .Rows}}
       <tr>
         <td>
-          <strong>{{getActionLabel .Action}}</strong>
+          <strong class="nowrap">{{getActionLabel .Action}}</strong>
           {{with .Outcome}}<small><a href="/disputes/{{$entry.SubjectID}}">{{(getOutcomeText .).Label}}</a></small>{{end}}
         </td>
         <td>

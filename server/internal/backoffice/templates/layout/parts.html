@@ -43,7 +43,7 @@
 {{define "time"}}<span class="nowrap">{{formatDate .}}<small>{{formatTime .}} IST</small></span>{{end}}
 
 {{/* Takes Name and Phone. */}}
-{{define "person"}}{{with .Name}}{{.}}{{else}}<span class="secondary-text">Deleted account</span>{{end}}{{with .Phone}}<small>{{.}}</small>{{end}}{{end}}
+{{define "person"}}{{with .Name}}{{.}}{{else}}<span class="secondary-text">Deleted account</span>{{end}}{{with .Phone}}<small>{{formatPhone .}}</small>{{end}}{{end}}
 
 {{/* A button that confirms before it posts to Path. Takes Path, Label, Style, Icon, Title and Text, and optionally ReasonLabel and IsDestructive. */}}
 {{define "confirm"}}
