@@ -19,9 +19,10 @@ const (
 
 // Shorter keys than these match too many names to be useful.
 const (
-	minMinorPrefixLength = 4 // to complete a village or office
-	minInnerPrefixLength = 5
-	minTypoLength        = 5 // to correct a consonant, or a prefix
+	minProminentPrefixLength = 2 // to complete a small town or locality
+	minMinorPrefixLength     = 4 // to complete a village or office
+	minInnerPrefixLength     = 5
+	minTypoLength            = 5 // to correct a consonant, or a prefix
 )
 
 // match is an entry whose name resembles a phrase.
@@ -74,8 +75,9 @@ func (g *Gazetteer) findMatches(phrase *phrase) []match {
 	if phrase.isLast || len(phrase.key) >= minInnerPrefixLength {
 		_, longer := splitBySkeleton(entries, skeleton)
 		for index := range longer {
-			if strings.HasPrefix(longer[index].Key, phrase.key) {
-				add(&longer[index], ratePrefix(phrase, &longer[index]))
+			entry := &longer[index]
+			if (len(phrase.key) >= minProminentPrefixLength || entry.Importance >= minCityImportance) && strings.HasPrefix(entry.Key, phrase.key) {
+				add(entry, ratePrefix(phrase, entry))
 			}
 		}
 	}

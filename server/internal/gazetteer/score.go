@@ -14,7 +14,7 @@ const (
 	landmarkFactor   = 0.7  // for a name that follows "near"
 	nearbyFactor     = 0.9  // at the centre of an area that is not the place's own city, district or state; half at its edge
 	wholeQueryBonus  = 0.5  // when no word is left unexplained
-	literalBonus     = 0.2  // when the name starts with the phrase, letter for letter, or is a former name of a city
+	literalBonus     = 0.3  // when the name starts with the phrase, letter for letter, or is a former name of a city
 	importanceWeight = 0.6  // at an importance of 100
 	laterWordPenalty = 0.01 // an address starts with its smallest place
 	otherCityPenalty = 1.0  // when the query names a city that the place is not in

@@ -44,6 +44,7 @@ func TestSearchFindsPlaceAsPeopleTypeIt(t *testing.T) {
 		{"PIN with a space", "411 038", kothrudLabel},
 		{"PIN in Devanagari digits", "४११०३८", kothrudLabel},
 		{"prefix", "kothr", kothrudLabel},
+		{"prefix that sounds like a town", "white", "Whitefield, Bengaluru, Karnataka"},
 		{"prefix of the city", "malviya nagar jai", "Malviya Nagar, Jaipur, Rajasthan"},
 		{"village", "Ralegan Siddhi", "Ralegan Siddhi, Ahmednagar, Maharashtra"},
 		{"town in a named state", "Aurangabad Bihar", "Aurangabad, Bihar"},
