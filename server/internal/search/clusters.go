@@ -55,8 +55,8 @@ func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, vie
 
 func (c *content) fillBuckets(filter JobFilter, buckets *bucketGrid) {
 	for near, hits := range c.scanJobs(filter) {
-		for _, each := range hits {
-			buckets.add(&near.identities[each.index], int(near.entries[each.index].salary))
+		for _, index := range hits {
+			buckets.add(&near.identities[index], int(near.entries[index].salary))
 		}
 	}
 }

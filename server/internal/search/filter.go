@@ -26,7 +26,7 @@ type jobMatcher struct {
 }
 
 // scanJobs yields each cell in range with its jobs that pass filter.
-func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []hit] {
+func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
 	matcher := jobMatcher{
 		minSalary: int32(filter.MinSalary),
 		keywords:  c.vocabulary.findKeywords(filter.Keywords),
@@ -40,7 +40,7 @@ func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []hit] {
 }
 
 // keepMatches applies one test at a time, because a short loop is several times faster than one that holds every test.
-func (m *jobMatcher) keepMatches(source *cell, hits []hit) []hit {
+func (m *jobMatcher) keepMatches(source *cell, hits []int) []int {
 	entries, isVerified := source.entries, m.companies.isVerified
 	hits = keepHits(hits, func(index int) bool { return isVerified[entries[index].companyIndex] })
 	if m.jobTypeBits != 0 {

@@ -20,7 +20,6 @@ const (
 // entry is what a scan reads of each job or seeker in range.
 // It holds no pointer, so the garbage collector skips the bulk of the index.
 type entry struct {
-	vector         geo.Vector
 	skillSignature signature
 	termOffset     uint32
 	// salary is salary_max for a job and expected_salary for a seeker.
@@ -42,8 +41,9 @@ type identity struct {
 
 type cell struct {
 	centre geo.Vector
-	// entries and identities are parallel.
+	// entries, vectors and identities are parallel, so that a scan reads only the memory that it needs.
 	entries    []entry
+	vectors    []geo.Vector
 	identities []identity
 	// terms holds, for each entry, its skills and then the words of its title.
 	terms           []termID
@@ -85,11 +85,12 @@ func (g *grid) add(who identity, row entry, terms []termID, skillCount int) {
 	}
 	terms = terms[:min(len(terms), maxTermCount)]
 	skills := terms[:min(len(terms), skillCount)]
-	row.vector, row.skillSignature = who.point.Vector(), computeSignature(skills)
+	row.skillSignature = computeSignature(skills)
 	row.termOffset, row.termCount, row.skillCount = uint32(len(target.terms)), uint8(len(terms)), uint8(len(skills))
 
 	g.locations[who.id] = location{key: key, index: int32(len(target.entries))}
 	target.entries = append(target.entries, row)
+	target.vectors = append(target.vectors, who.point.Vector())
 	target.identities = append(target.identities, who)
 	target.terms = append(target.terms, terms...)
 }
@@ -103,10 +104,12 @@ func (g *grid) remove(id uuid.UUID) {
 	target := g.cells[slot.key]
 	last := len(target.entries) - 1
 	target.unusedTermCount += int(target.entries[slot.index].termCount)
-	target.entries[slot.index], target.identities[slot.index] = target.entries[last], target.identities[last]
+	target.entries[slot.index] = target.entries[last]
+	target.vectors[slot.index] = target.vectors[last]
+	target.identities[slot.index] = target.identities[last]
 	g.locations[target.identities[last].id] = slot
 	delete(g.locations, id)
-	target.entries, target.identities = target.entries[:last], target.identities[:last]
+	target.entries, target.vectors, target.identities = target.entries[:last], target.vectors[:last], target.identities[:last]
 
 	if last == 0 {
 		delete(g.cells, slot.key)
@@ -130,7 +133,8 @@ func (c *cell) compact() {
 		terms = append(terms, c.getTerms(row)...)
 		row.termOffset = offset
 	}
-	c.entries, c.identities, c.terms, c.unusedTermCount = slices.Clone(c.entries), slices.Clone(c.identities), terms, 0
+	c.entries, c.vectors, c.identities = slices.Clone(c.entries), slices.Clone(c.vectors), slices.Clone(c.identities)
+	c.terms, c.unusedTermCount = terms, 0
 }
 
 func (c *cell) getTerms(row *entry) []termID { return c.terms[row.termOffset:][:row.termCount] }

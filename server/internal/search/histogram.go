@@ -2,7 +2,7 @@ package search
 
 import (
 	"context"
-	"math"
+	"slices"
 
 	"aaspaas/internal/geo"
 )
@@ -23,17 +23,21 @@ func (i *Index) CountJobsByRadius(ctx context.Context, filter JobFilter) (histog
 
 func (c *content) countJobsByRadius(filter JobFilter) Histogram {
 	histogram := Histogram{TotalCounts: make([]int, filter.Circle.RadiusKm)}
+	var squaredChords []float64
 	for near, hits := range c.scanJobs(filter) {
-		// The jobs of a cell lie within a few radii, and every larger radius holds them all.
-		countWithin := 0
+		squaredChords = squaredChords[:0]
+		for _, index := range hits {
+			squaredChords = append(squaredChords, near.measureSquaredChord(index))
+		}
 		for radiusKm := near.minDistance.LeastRadiusKm(); radiusKm <= filter.Circle.RadiusKm; radiusKm++ {
-			if countWithin < len(hits) {
-				countWithin = countBelow(hits, geo.GetChordLimit(radiusKm))
+			if near.maxDistance.IsWithin(radiusKm) {
+				histogram.TotalCounts[radiusKm-1] += len(hits)
+			} else {
+				histogram.TotalCounts[radiusKm-1] += countBelow(squaredChords, geo.GetChordLimit(radiusKm))
 			}
-			histogram.TotalCounts[radiusKm-1] += countWithin
 		}
 		if histogram.Nearest == nil || near.minDistance < *histogram.Nearest {
-			if distance := findLeastDistance(hits); histogram.Nearest == nil || distance < *histogram.Nearest {
+			if distance := geo.ChordToDistance(slices.Min(squaredChords)); histogram.Nearest == nil || distance < *histogram.Nearest {
 				histogram.Nearest = &distance
 			}
 		}
@@ -41,19 +45,11 @@ func (c *content) countJobsByRadius(filter JobFilter) Histogram {
 	return histogram
 }
 
-func countBelow(hits []hit, chordLimit float64) (count int) {
-	for _, each := range hits {
-		if each.squaredChord < chordLimit {
+func countBelow(values []float64, limit float64) (count int) {
+	for _, value := range values {
+		if value < limit {
 			count++
 		}
 	}
 	return count
-}
-
-func findLeastDistance(hits []hit) geo.Distance {
-	squaredChord := math.Inf(1)
-	for _, each := range hits {
-		squaredChord = min(squaredChord, each.squaredChord)
-	}
-	return geo.ChordToDistance(squaredChord)
 }

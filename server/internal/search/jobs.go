@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"aaspaas/internal/geo"
 	"aaspaas/internal/paging"
 )
 
@@ -48,7 +47,7 @@ func (i *Index) SearchJobs(ctx context.Context, query JobQuery) (Page, error) {
 
 // collectJobs offers the jobs that pass the filter to top, and returns their count.
 func (c *content) collectJobs(query JobQuery, top *topKeys) (totalCount int) {
-	var offer func(*topKeys, nearCell, []hit)
+	var offer func(*topKeys, nearCell, []int)
 	switch query.Sort {
 	case SortNearest:
 		offer = offerNearest
@@ -64,18 +63,18 @@ func (c *content) collectJobs(query JobQuery, top *topKeys) (totalCount int) {
 	return totalCount
 }
 
-func offerNearest(top *topKeys, near nearCell, hits []hit) {
+func offerNearest(top *topKeys, near nearCell, hits []int) {
 	if !top.canAdmit(0, near.minDistance) {
 		return
 	}
-	for _, each := range hits {
-		top.offer(sortKey{Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
+	for _, index := range hits {
+		top.offer(sortKey{Distance: near.measureDistance(index), ID: near.identities[index].id})
 	}
 }
 
-func offerNewest(top *topKeys, near nearCell, hits []hit) {
-	for _, each := range hits {
-		job := &near.identities[each.index]
+func offerNewest(top *topKeys, near nearCell, hits []int) {
+	for _, index := range hits {
+		job := &near.identities[index]
 		// A float64 holds Unix microseconds exactly until the year 2255.
 		if score := float64(job.publishedAtMicros); top.canAdmit(score, 0) {
 			top.offer(sortKey{Score: score, ID: job.id})

@@ -8,15 +8,45 @@ import (
 	"aaspaas/internal/geo"
 )
 
-// nearCell is a cell with a lower bound on the distance of its entries.
+// nearCell is a cell as seen from the centre of a search, with bounds on the distance of its entries.
 type nearCell struct {
 	*cell
-	minDistance geo.Distance
+	origin                   *geo.Vector
+	minDistance, maxDistance geo.Distance
+}
+
+func (n nearCell) measureSquaredChord(index int) float64 {
+	return n.origin.SquaredChord(n.vectors[index])
+}
+
+func (n nearCell) measureDistance(index int) geo.Distance {
+	return geo.ChordToDistance(n.measureSquaredChord(index))
+}
+
+// scan yields each cell in range, nearest first, with its hits: the indexes of the entries that are in range
+// and that narrow keeps. It reuses the slice of hits.
+func (g *grid) scan(circle geo.Circle, narrow func(*cell, []int) []int) iter.Seq2[nearCell, []int] {
+	chordLimit := geo.GetChordLimit(circle.RadiusKm)
+	return func(yield func(nearCell, []int) bool) {
+		var hits []int
+		for _, near := range g.listCells(circle) {
+			hits = slices.Grow(hits[:0], len(near.entries))[:len(near.entries)]
+			for index := range hits {
+				hits[index] = index
+			}
+			if !near.maxDistance.IsWithin(circle.RadiusKm) {
+				hits = keepHits(hits, func(index int) bool { return near.measureSquaredChord(index) < chordLimit })
+			}
+			if hits = narrow(near.cell, hits); len(hits) > 0 && !yield(near, hits) {
+				return
+			}
+		}
+	}
 }
 
 // listCells returns the cells that may hold entries in circle, nearest first.
 func (g *grid) listCells(circle geo.Circle) []nearCell {
-	bounds, centre := circle.Bounds(), circle.Centre.Vector()
+	bounds, origin := circle.Bounds(), circle.Centre.Vector()
 	first, last := getCellKey(bounds.South, bounds.West), getCellKey(bounds.North, bounds.East)
 	var cells []nearCell
 	for row := first.row; row <= last.row; row++ {
@@ -25,9 +55,10 @@ func (g *grid) listCells(circle geo.Circle) []nearCell {
 			if found == nil {
 				continue
 			}
-			minDistance := geo.RoundKm(max(0, geo.ChordToKm(centre.SquaredChord(found.centre))-cellRadiusKm))
-			if minDistance.IsWithin(circle.RadiusKm) {
-				cells = append(cells, nearCell{cell: found, minDistance: minDistance})
+			km := geo.ChordToKm(origin.SquaredChord(found.centre))
+			near := nearCell{cell: found, origin: &origin, minDistance: geo.RoundKm(max(0, km-cellRadiusKm)), maxDistance: geo.RoundKm(km + cellRadiusKm)}
+			if near.minDistance.IsWithin(circle.RadiusKm) {
+				cells = append(cells, near)
 			}
 		}
 	}
@@ -35,45 +66,12 @@ func (g *grid) listCells(circle geo.Circle) []nearCell {
 	return cells
 }
 
-// hit is an entry in range, by its index in the cell.
-type hit struct {
-	index        int
-	squaredChord float64
-}
-
-// scan yields each cell in range, nearest first, with the hits that narrow keeps. It reuses the slice of hits.
-func (g *grid) scan(circle geo.Circle, narrow func(*cell, []hit) []hit) iter.Seq2[nearCell, []hit] {
-	centre, chordLimit := circle.Centre.Vector(), geo.GetChordLimit(circle.RadiusKm)
-	return func(yield func(nearCell, []hit) bool) {
-		var hits []hit
-		for _, near := range g.listCells(circle) {
-			hits = narrow(near.cell, findHits(near.entries, centre, chordLimit, hits))
-			if len(hits) > 0 && !yield(near, hits) {
-				return
-			}
-		}
-	}
-}
-
-// findHits returns the entries whose squared chord to centre is below chordLimit. It overwrites buffer.
-func findHits(entries []entry, centre geo.Vector, chordLimit float64, buffer []hit) []hit {
-	hits, count := slices.Grow(buffer[:0], len(entries))[:len(entries)], 0
-	for index := range entries {
-		squaredChord := centre.SquaredChord(entries[index].vector)
-		hits[count] = hit{index: index, squaredChord: squaredChord}
-		if squaredChord < chordLimit {
-			count++
-		}
-	}
-	return hits[:count]
-}
-
 // keepHits filters hits in place. Unlike slices.DeleteFunc it is inlined, and it stores without a branch.
-func keepHits(hits []hit, isKept func(index int) bool) []hit {
+func keepHits(hits []int, isKept func(index int) bool) []int {
 	count := 0
-	for _, each := range hits {
-		hits[count] = each
-		if isKept(each.index) {
+	for _, index := range hits {
+		hits[count] = index
+		if isKept(index) {
 			count++
 		}
 	}

@@ -3,7 +3,6 @@ package search
 import (
 	"sort"
 
-	"aaspaas/internal/geo"
 	"aaspaas/internal/ranking"
 )
 
@@ -38,7 +37,7 @@ func newScorer(source *content, query JobQuery) *scorer {
 }
 
 // offerBest rules out most jobs by calling the formulas with optimistic inputs, and scores the rest.
-func (s *scorer) offerBest(top *topKeys, near nearCell, hits []hit) {
+func (s *scorer) offerBest(top *topKeys, near nearCell, hits []int) {
 	canAdmit := func(matchPct int, feedback ranking.Feedback) bool {
 		return top.canAdmit(ranking.ComputeScore(matchPct, feedback, near.minDistance, s.radiusKm), near.minDistance)
 	}
@@ -51,8 +50,8 @@ func (s *scorer) offerBest(top *topKeys, near nearCell, hits []hit) {
 		job := &entries[index]
 		return int(matchBounds[job.skillCount][job.skillSignature.countAbsentFrom(seekerSignature)]) >= minMatchPct
 	})
-	for _, each := range hits {
-		job := &entries[each.index]
+	for _, index := range hits {
+		job := &entries[index]
 		matchPct := ranking.ComputeMatchPct(ranking.Fit{
 			MatchedSkillCount: s.skills.count(near.getSkills(job)), JobSkillCount: int(job.skillCount),
 			ExperienceYears: s.seeker.ExperienceYears, MinExperience: int(job.experienceYears),
@@ -61,8 +60,8 @@ func (s *scorer) offerBest(top *topKeys, near nearCell, hits []hit) {
 		if matchPct < minMatchPct || !canAdmit(matchPct, s.feedback[job.companyIndex]) {
 			continue
 		}
-		distance := geo.ChordToDistance(each.squaredChord)
+		distance := near.measureDistance(index)
 		score := ranking.ComputeScore(matchPct, s.feedback[job.companyIndex], distance, s.radiusKm)
-		top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[each.index].id})
+		top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[index].id})
 	}
 }

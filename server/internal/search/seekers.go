@@ -56,7 +56,7 @@ func (c *content) collectSeekers(query SeekerQuery, top *topKeys) (totalCount in
 }
 
 // offerSeekers rules out the seekers whose signature lacks too many skills, and scores the rest.
-func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []hit, skills skillFilter) {
+func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []int, skills skillFilter) {
 	entries, skillCount := near.entries, len(r.Skills)
 	minMatchedCount := sort.Search(skillCount+1, func(matchedCount int) bool {
 		return top.canAdmit(float64(r.ComputeMatchPct(matchedCount, r.MinExperience, r.SalaryMax)), near.minDistance)
@@ -64,11 +64,11 @@ func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []hit, ski
 	hits = keepHits(hits, func(index int) bool {
 		return skillCount-skills.signature.countAbsentFrom(entries[index].skillSignature) >= minMatchedCount
 	})
-	for _, each := range hits {
-		seeker := &entries[each.index]
+	for _, index := range hits {
+		seeker := &entries[index]
 		score := float64(r.ComputeMatchPct(skills.count(near.getSkills(seeker)), int(seeker.experienceYears), int(seeker.salary)))
 		if top.canAdmit(score, near.minDistance) {
-			top.offer(sortKey{Score: score, Distance: geo.ChordToDistance(each.squaredChord), ID: near.identities[each.index].id})
+			top.offer(sortKey{Score: score, Distance: near.measureDistance(index), ID: near.identities[index].id})
 		}
 	}
 }
@@ -84,8 +84,8 @@ func (i *Index) CountSeekers(ctx context.Context, circle geo.Circle, skills []st
 }
 
 // scanSeekers yields each cell in range with its seekers who have one of skills.
-func (c *content) scanSeekers(circle geo.Circle, skills skillFilter) iter.Seq2[nearCell, []hit] {
-	return c.seekers.scan(circle, func(source *cell, hits []hit) []hit {
+func (c *content) scanSeekers(circle geo.Circle, skills skillFilter) iter.Seq2[nearCell, []int] {
+	return c.seekers.scan(circle, func(source *cell, hits []int) []int {
 		entries := source.entries
 		hits = keepHits(hits, func(index int) bool { return entries[index].skillSignature&skills.signature != 0 })
 		return keepHits(hits, func(index int) bool { return skills.count(source.getSkills(&entries[index])) > 0 })
