@@ -62,6 +62,7 @@ func TestReturnedCompanyRejoinsTheQueueWhenEdited(t *testing.T) {
 	server := startServer(t)
 	staff, recruiter := server.signInStaff(), server.createPendingRecruiter()
 	staff.submit(getCompanyPath(recruiter)+"/return", "reason", "Add your GSTIN").expectStatus(200).expectNoText("Sahyadri Mart")
+	staff.open("/companies?tab=returned").expectPage(200, "Sahyadri Mart")
 	expectEqual(t, recruiter.getCompany().ReturnReason, new("Add your GSTIN"))
 
 	recruiter.put("/company", buildCompanyBody()).expectStatus(200)

@@ -54,8 +54,8 @@ CREATE TABLE disputes (
 );
 CREATE UNIQUE INDEX disputes_open_subject ON disputes (subject_id, reporter_id) WHERE outcome IS NULL;
 CREATE INDEX disputes_reporter ON disputes (reporter_id, created_at);
-CREATE INDEX disputes_open ON disputes (created_at) WHERE outcome IS NULL;
-CREATE INDEX disputes_resolved ON disputes (resolved_at) WHERE outcome IS NOT NULL;
+CREATE INDEX disputes_open ON disputes (created_at, id) WHERE outcome IS NULL;
+CREATE INDEX disputes_resolved ON disputes (resolved_at, id) WHERE outcome IS NOT NULL;
 CREATE TRIGGER require_active_user BEFORE INSERT ON disputes FOR EACH ROW EXECUTE FUNCTION require_active_user('reporter_id');
 
 CREATE VIEW dispute_details AS
@@ -76,7 +76,11 @@ LEFT JOIN referrals r ON r.id = d.subject_id
 LEFT JOIN payouts p ON p.id = d.subject_id;
 
 -- The queues of the back office.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX companies_name ON companies USING gin (name gin_trgm_ops);
+CREATE INDEX companies_waiting ON companies (created_at, id) WHERE status = 'pending' AND return_reason IS NULL;
 CREATE INDEX companies_status ON companies (status, created_at, id);
 CREATE INDEX companies_created ON companies (created_at, id);
 CREATE INDEX companies_gstin ON companies (gstin) WHERE gstin IS NOT NULL;
 CREATE INDEX referrals_status ON referrals (status, created_at, id);
+CREATE INDEX referrals_created ON referrals (created_at, id);

@@ -1,9 +1,13 @@
 package backoffice
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"net/http"
+	"strings"
+
+	"github.com/google/uuid"
 
 	"aaspaas/internal/company"
 	"aaspaas/internal/database"
@@ -15,9 +19,10 @@ import (
 	"aaspaas/internal/upload"
 )
 
-// The tab "all" has no entry, which selects every status.
+var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
+// The tab "all" has no entry, which selects every status. ListCompanyIDs reads pending as returned.
 var companyStatusByTab = map[string]*store.CompanyStatus{
-	"waiting":   new(store.CompanyStatusPending),
 	"returned":  new(store.CompanyStatusPending),
 	"verified":  new(store.CompanyStatusVerified),
 	"suspended": new(store.CompanyStatusSuspended),
@@ -34,16 +39,25 @@ type companyPage struct {
 }
 
 func (s *Server) listCompanies(w http.ResponseWriter, r *http.Request, member staff.Member) error {
-	request := parseListRequest(r, "waiting", "returned", "verified", "suspended", "all")
-	rows, err := s.DB.ListCompanyQueue(r.Context(), store.ListCompanyQueueParams{
-		Status: companyStatusByTab[request.Tab], IsReturned: request.Tab == "returned", IsOldestFirst: request.Tab == "waiting",
-		SearchText: request.SearchText, SearchCode: textinput.CleanCode(request.SearchText), SearchPhone: request.getSearchPhone(),
-		RowLimit: rowLimit, RowOffset: request.getOffset(),
-	})
+	page, err := loadList(r.Context(), parseListRequest(r, "waiting", "returned", "verified", "suspended", "all"), s.listCompanyIDs, s.DB.ListCompanyRows)
 	if err != nil {
 		return fmt.Errorf("list companies: %w", err)
 	}
-	return s.render(w, r, member, "companies.html", newList(request, rows))
+	return s.render(w, r, member, "companies.html", page)
+}
+
+func (s *Server) listCompanyIDs(ctx context.Context, request listRequest) ([]uuid.UUID, error) {
+	switch {
+	case request.SearchText != "":
+		return s.DB.SearchCompanyIDs(ctx, store.SearchCompanyIDsParams{
+			NamePattern: "%" + likeEscaper.Replace(request.SearchText) + "%", GSTIN: textinput.CleanCode(request.SearchText),
+			Phone: request.getSearchPhone(), RowLimit: rowLimit, RowOffset: request.getOffset(),
+		})
+	case request.Tab == "waiting":
+		return s.DB.ListWaitingCompanyIDs(ctx, store.ListWaitingCompanyIDsParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
+	default:
+		return s.DB.ListCompanyIDs(ctx, store.ListCompanyIDsParams{Status: companyStatusByTab[request.Tab], RowLimit: rowLimit, RowOffset: request.getOffset()})
+	}
 }
 
 func (s *Server) showCompany(w http.ResponseWriter, r *http.Request, member staff.Member) error {

@@ -1,8 +1,11 @@
 package backoffice
 
 import (
+	"context"
 	"fmt"
 	"net/http"
+
+	"github.com/google/uuid"
 
 	"aaspaas/internal/dispute"
 	"aaspaas/internal/staff"
@@ -15,18 +18,19 @@ type disputePage struct {
 	OpenReportCount int
 }
 
-func (s *Server) listDisputes(w http.ResponseWriter, r *http.Request, member staff.Member) (err error) {
-	request := parseListRequest(r, "open", "resolved")
-	var rows []store.DisputeDetail
-	if request.Tab == "open" {
-		rows, err = s.DB.ListOpenDisputes(r.Context(), store.ListOpenDisputesParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
-	} else {
-		rows, err = s.DB.ListResolvedDisputes(r.Context(), store.ListResolvedDisputesParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
-	}
+func (s *Server) listDisputes(w http.ResponseWriter, r *http.Request, member staff.Member) error {
+	page, err := loadList(r.Context(), parseListRequest(r, "open", "resolved"), s.listDisputeIDs, s.DB.ListDisputeRows)
 	if err != nil {
 		return fmt.Errorf("list disputes: %w", err)
 	}
-	return s.render(w, r, member, "disputes.html", newList(request, rows))
+	return s.render(w, r, member, "disputes.html", page)
+}
+
+func (s *Server) listDisputeIDs(ctx context.Context, request listRequest) ([]uuid.UUID, error) {
+	if request.Tab == "open" {
+		return s.DB.ListOpenDisputeIDs(ctx, store.ListOpenDisputeIDsParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
+	}
+	return s.DB.ListResolvedDisputeIDs(ctx, store.ListResolvedDisputeIDsParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
 }
 
 func (s *Server) showDispute(w http.ResponseWriter, r *http.Request, member staff.Member) error {

@@ -1,10 +1,13 @@
 package backoffice
 
 import (
+	"context"
 	"net/http"
 	"net/url"
 	"slices"
 	"strconv"
+
+	"github.com/google/uuid"
 
 	"aaspaas/internal/auth"
 	"aaspaas/internal/textinput"
@@ -55,6 +58,19 @@ func (l listRequest) getSearchPhone() string {
 
 func (l listRequest) getPageURL(pageNumber int) string {
 	return "?" + setParameter(l.url, "page", strconv.Itoa(pageNumber))
+}
+
+// loadList reads a page of ids, then their rows.
+func loadList[Row any](
+	ctx context.Context, request listRequest,
+	listIDs func(context.Context, listRequest) ([]uuid.UUID, error), listRows func(context.Context, []uuid.UUID) ([]Row, error),
+) (list[Row], error) {
+	ids, err := listIDs(ctx, request)
+	if err != nil {
+		return list[Row]{}, err
+	}
+	rows, err := listRows(ctx, ids)
+	return newList(request, rows), err
 }
 
 // newList takes up to rowLimit rows.

@@ -1,8 +1,11 @@
 package backoffice
 
 import (
+	"context"
 	"fmt"
 	"net/http"
+
+	"github.com/google/uuid"
 
 	"aaspaas/internal/staff"
 	"aaspaas/internal/store"
@@ -10,29 +13,37 @@ import (
 )
 
 func (s *Server) listPayouts(w http.ResponseWriter, r *http.Request, member staff.Member) error {
-	request := parseListRequest(r, "requested", "processing", "paid", "failed")
-	status := store.PayoutStatus(request.Tab)
-	rows, err := s.DB.ListPayoutQueue(r.Context(), store.ListPayoutQueueParams{
-		Status: status, IsOldestFirst: status == store.PayoutStatusRequested, RowLimit: rowLimit, RowOffset: request.getOffset(),
-	})
+	page, err := loadList(r.Context(), parseListRequest(r, "requested", "processing", "paid", "failed"), s.listPayoutIDs, s.DB.ListPayoutRows)
 	if err != nil {
 		return fmt.Errorf("list payouts: %w", err)
 	}
-	return s.render(w, r, member, "payouts.html", newList(request, rows))
+	return s.render(w, r, member, "payouts.html", page)
+}
+
+func (s *Server) listPayoutIDs(ctx context.Context, request listRequest) ([]uuid.UUID, error) {
+	if request.Tab == "requested" {
+		return s.DB.ListRequestedPayoutIDs(ctx, store.ListRequestedPayoutIDsParams{RowLimit: rowLimit, RowOffset: request.getOffset()})
+	}
+	return s.DB.ListPayoutIDsByStatus(ctx, store.ListPayoutIDsByStatusParams{Status: store.PayoutStatus(request.Tab), RowLimit: rowLimit, RowOffset: request.getOffset()})
 }
 
 func (s *Server) listReferrals(w http.ResponseWriter, r *http.Request, member staff.Member) error {
-	request := parseListRequest(r, "qualified", "joined", "rewarded", "void", "all")
-	params := store.ListReferralQueueParams{
-		SearchCode: textinput.CleanCode(request.SearchText), SearchPhone: request.getSearchPhone(),
-		RowLimit: rowLimit, RowOffset: request.getOffset(),
-	}
-	if request.Tab != "all" {
-		params.Status = new(store.ReferralStatus(request.Tab))
-	}
-	rows, err := s.DB.ListReferralQueue(r.Context(), params)
+	page, err := loadList(r.Context(), parseListRequest(r, "qualified", "joined", "rewarded", "void", "all"), s.listReferralIDs, s.DB.ListReferralRows)
 	if err != nil {
 		return fmt.Errorf("list referrals: %w", err)
 	}
-	return s.render(w, r, member, "referrals.html", newList(request, rows))
+	return s.render(w, r, member, "referrals.html", page)
+}
+
+func (s *Server) listReferralIDs(ctx context.Context, request listRequest) ([]uuid.UUID, error) {
+	if request.SearchText != "" {
+		return s.DB.SearchReferralIDs(ctx, store.SearchReferralIDsParams{
+			Code: textinput.CleanCode(request.SearchText), Phone: request.getSearchPhone(), RowLimit: rowLimit, RowOffset: request.getOffset(),
+		})
+	}
+	params := store.ListReferralIDsParams{RowLimit: rowLimit, RowOffset: request.getOffset()}
+	if request.Tab != "all" {
+		params.Status = new(store.ReferralStatus(request.Tab))
+	}
+	return s.DB.ListReferralIDs(ctx, params)
 }

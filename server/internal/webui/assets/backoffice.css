@@ -354,7 +354,7 @@ body:has(:popover-open) {
   tr + tr {
     border-top: 1px solid var(--divider);
   }
-  table tr > td {
+  .table tr > td {
     max-width: none;
     padding: 0;
     border: 0;

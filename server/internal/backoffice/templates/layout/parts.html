@@ -2,7 +2,7 @@
 {{define "tabs"}}
 <nav class="chips" aria-label="Filter">
   {{range .Tabs}}
-  <a class="tab" href="?tab={{.}}{{with $.SearchText}}&amp;q={{.}}{{end}}" {{if eq . $.Tab}}aria-current="true"{{end}}>{{formatEnum .}}</a>
+  <a class="tab" href="?tab={{.}}" {{if eq . $.Tab}}aria-current="true"{{end}}>{{formatEnum .}}</a>
   {{end}}
 </nav>
 {{end}}

@@ -40,6 +40,6 @@
 
 {{define "section_link"}}
 <a href="{{.Path}}" {{if eq .Current .Label}}aria-current="page"{{end}}>
-  {{template "icon" .Icon}}{{.Label}}{{with .Count}}<span class="count" title="Waiting">{{formatNumber .}}</span>{{end}}
+  {{template "icon" .Icon}}{{.Label}}{{with .Count}}<span class="count" title="Waiting">{{if gt . 99}}99+{{else}}{{.}}{{end}}</span>{{end}}
 </a>
 {{end}}
