@@ -1,0 +1,119 @@
+import type { Account } from '../e2e/support/backend';
+import { REQUEST_TIMEOUT_MS } from '../src/api/client';
+import type { App } from './support/app';
+import { test } from './support/fixtures';
+
+interface LoadingScreen {
+  name: string;
+  /** The API paths that supply the screen. */
+  paths: RegExp;
+  open?(app: App): Promise<void>;
+}
+
+const seekerScreens: LoadingScreen[] = [
+  { name: 'launch', paths: /^\/account$/ },
+  { name: 'feed', paths: /^\/jobs$/ },
+  {
+    name: 'job',
+    paths: /^\/jobs\/(details|[\w-]{36})$/,
+    open: app => app.tapItem('Billing Executive'),
+  },
+  {
+    name: 'applications',
+    paths: /^\/applications$/,
+    open: app => app.tap('common:tab.applications', 'tab'),
+  },
+  {
+    name: 'refer',
+    paths: /^\/(wallet|referrals)$/,
+    open: app => app.tap('common:tab.refer', 'tab'),
+  },
+  {
+    name: 'profile',
+    paths: /^\/profile$/,
+    open: app => app.tap('common:tab.profile', 'tab'),
+  },
+];
+
+const employerScreens: LoadingScreen[] = [
+  { name: 'dashboard', paths: /^\/company\/jobs$/ },
+  {
+    name: 'applicants',
+    paths: /\/applications$/,
+    open: app => app.tapItem('Billing Executive'),
+  },
+  {
+    name: 'talent',
+    paths: /^\/talent$/,
+    open: app => app.tap('common:tab.talent', 'tab'),
+  },
+  {
+    name: 'alerts',
+    paths: /^\/notifications$/,
+    open: app => app.tap('common:tab.alerts', 'tab'),
+  },
+  {
+    name: 'company',
+    paths: /^\/company$/,
+    open: app => app.tap('common:tab.company', 'tab'),
+  },
+];
+
+/** Captures each screen while its requests stall, after they time out, and after they fail. */
+async function captureLoadingStates(
+  app: App,
+  account: Account,
+  screens: LoadingScreen[],
+) {
+  const { page } = app;
+  await page.clock.install();
+  for (const { name, paths, open } of screens) {
+    const isScreenRequest = (url: URL) => paths.test(url.pathname);
+    await page.route(isScreenRequest, route =>
+      app.ignoreRequest(route.request()),
+    );
+    await app.launch(account);
+    await open?.(app);
+    await app.capture(`${name} loading`);
+
+    await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+    await app.capture(`${name} slow`);
+
+    await page.route(isScreenRequest, route => route.fulfill({ status: 500 }));
+    await app.tap('common:action.retry');
+    await app.capture(`${name} error`);
+    await page.unrouteAll();
+  }
+}
+
+test('seeker loading', ({ app, seeker }) =>
+  captureLoadingStates(app, seeker, seekerScreens));
+
+test('employer loading', ({ app, recruiter }) =>
+  captureLoadingStates(app, recruiter, employerScreens));
+
+test('offline', async ({ app, phone, seeker, recruiter }) => {
+  await app.launch(seeker);
+  await app.waitUntilIdle();
+  await phone.setDeviceState({ isOffline: true });
+  await app.capture('feed');
+  await app.tapItem('Billing Executive');
+  await app.capture('job');
+  await app.goBack();
+  await app.tap('jobs:feed.map', 'tab');
+  await app.capture('map');
+  for (const tab of ['applications', 'refer', 'profile']) {
+    await app.tap(`common:tab.${tab}`, 'tab');
+    await app.capture(tab);
+  }
+
+  await app.launch(recruiter);
+  await app.tapItem('Billing Executive');
+  await app.waitUntilIdle();
+  await phone.setDeviceState({ isOffline: true });
+  await app.capture('applicants');
+  await app.goBack();
+  await app.capture('dashboard');
+  await app.tap('employer:dashboard.postJob');
+  await app.capture('new job');
+});

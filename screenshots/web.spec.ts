@@ -1,0 +1,79 @@
+import { openCompany, signInStaff } from '../e2e/support/backOffice';
+import {
+  createRecruiter,
+  createSeeker,
+  publishJob,
+} from '../e2e/support/builders';
+import { languages } from '../src/i18n';
+import { test } from './support/fixtures';
+
+test.describe('on a laptop', () => {
+  test.use({ viewport: { width: 1280, height: 720 } });
+
+  test('back office', async ({ page, sheet, server, backend }) => {
+    const job = await publishJob(await createRecruiter(backend));
+    const seeker = await createSeeker(backend);
+    await seeker.api.POST('/disputes', {
+      body: {
+        subject_type: 'job',
+        subject_id: job.id,
+        reason: 'asks_for_money',
+      },
+    });
+    await backend.postDev('/wallet/credit', {
+      user_id: seeker.userId,
+      amount_inr: 300,
+    });
+    await seeker.api.POST('/payouts', {
+      params: { header: { 'Idempotency-Key': seeker.userId } },
+      body: { amount_inr: 300, method: 'upi', upi_id: 'priya.kale@okaxis' },
+    });
+
+    await page.goto(server.backofficeUrl);
+    await sheet.add('sign-in');
+    await signInStaff(page, backend);
+    await page.getByRole('searchbox').waitFor();
+    await sheet.add('companies');
+    await openCompany(page, 'Navrang Stationers');
+    await page.getByRole('button', { name: 'Return' }).waitFor();
+    await sheet.add('company');
+    await page.getByRole('button', { name: 'Return' }).click();
+    await sheet.add('return dialog');
+    for (const path of ['payouts', 'referrals', 'audit', 'disputes']) {
+      await page.goto(`${server.backofficeUrl}/${path}`);
+      await sheet.add(path);
+    }
+    await page.getByRole('link', { name: 'Review' }).first().click();
+    await page.getByRole('button', { name: 'Resolve' }).waitFor();
+    await sheet.add('dispute');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await sheet.add('dispute dark');
+  });
+});
+
+for (const [index, language] of languages.entries()) {
+  test.describe(() => {
+    test.use({ locale: language, colorScheme: index % 2 ? 'dark' : 'light' });
+
+    test(`public pages ${language}`, async ({
+      page,
+      sheet,
+      backend,
+      seeker,
+    }) => {
+      const job = await publishJob(await createRecruiter(backend));
+      const code = (await seeker.api.GET('/profile')).data!.referral_code;
+      const paths = {
+        job: `/j/${job.id}?ref=${code}`,
+        referral: `/r/${code}`,
+        'delete account': '/delete-account',
+        'confirm e-mail': '/confirm-email',
+        'missing job': `/j/${seeker.userId}`,
+      };
+      for (const [label, path] of Object.entries(paths)) {
+        await page.goto(backend.apiUrl + path);
+        await sheet.add(label);
+      }
+    });
+  });
+}
