@@ -1,9 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildUser } from './builders/account';
 import { buildCompany, buildCompanyJob } from './builders/company';
 import { buildPage } from './builders/jobs';
-import type { RecordedRequest, Routes } from './fakeApi';
+import type { Routes } from './fakeApi';
 import { renderApp } from './render';
 
 /** The answers for a verified company that has one open job. */
@@ -22,16 +20,4 @@ export function renderEmployerApp(
   options: Parameters<typeof renderApp>[0] = {},
 ) {
   return renderApp({ ...options, routes: { ...employerRoutes, ...routes } });
-}
-
-/** Waits for the control and presses it. Of several with that name, the last is in the topmost dialog. */
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  await userEvent.press(controls[controls.length - 1]);
-}
-
-export function listBodies(requests: RecordedRequest[], route: string) {
-  return requests
-    .filter(request => request.route === route)
-    .map(request => request.body);
 }

@@ -60,3 +60,11 @@ export function createFakeApi(routes: Routes) {
 
   return { fetch, requests };
 }
+
+export function listRequests(requests: RecordedRequest[], route: string) {
+  return requests.filter(request => request.route === route);
+}
+
+export function listBodies(requests: RecordedRequest[], route: string) {
+  return listRequests(requests, route).map(request => request.body);
+}

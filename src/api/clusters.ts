@@ -11,7 +11,7 @@ import { type JobFilters, jobsKey, type SearchArea } from './jobs';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { Bounds } from './schema';
 
-export type JobSearch = SearchArea & JobFilters;
+export type MapSearch = SearchArea & JobFilters;
 
 export interface ClusterView {
   zoom: number;
@@ -35,7 +35,7 @@ function serializeQuery({ bounds, ...query }: Record<string, unknown>): string {
 
 /** Waits for view. The clusters of the last view stay while those of the next one load. */
 export function useJobClusters(
-  search: JobSearch,
+  search: MapSearch,
   view: ClusterView | undefined,
 ) {
   const api = useApi();
@@ -65,7 +65,7 @@ export function useJobClusters(
 }
 
 /** Lists the jobs of one cluster, best ranked first. */
-export function useClusterJobs(search: JobSearch, bounds: Bounds) {
+export function useClusterJobs(search: MapSearch, bounds: Bounds) {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagingOptions,

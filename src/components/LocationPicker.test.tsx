@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { buildPlace } from '../../test/builders/profile';
+import { pressControl } from '../../test/controls';
 import { refuse } from '../../test/fakeApi';
 import { defaultServices } from '../../test/fakeServices';
 import { renderScreen } from '../../test/render';
@@ -41,9 +42,7 @@ function renderPicker({ routes, services, initialValue } = {}) {
 }
 
 async function pressGps() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Use my current location' }),
-  );
+  await pressControl('Use my current location');
 }
 
 async function search(text) {

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../api/errors';
 import { usePlaceSearch } from '../api/places';
 import type { Place } from '../api/schema';
 import type { Position } from '../utils/geo';
+import { getRegion } from '../utils/placeLabel';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -84,16 +85,11 @@ export function PlaceResults({
           hint={
             place.is_city_fallback
               ? t('pickers:location.cityHint')
-              : getRegion(place)
+              : getRegion(place.label)
           }
           onPress={() => onSelect(place)}
         />
       ))}
     </ListSection>
   );
-}
-
-/** Returns the label of place without its first part: "Pune, Maharashtra". */
-function getRegion(place: Place): string {
-  return place.label.split(', ').slice(1).join(', ');
 }

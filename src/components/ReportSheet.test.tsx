@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressControl } from '../../test/controls';
 import { refuse } from '../../test/fakeApi';
 import { renderScreen } from '../../test/render';
 import { ReportSheet } from './ReportSheet';
@@ -21,9 +22,7 @@ function renderSheet(answer) {
 }
 
 async function sendReport() {
-  await userEvent.press(
-    await screen.findByRole('radio', { name: /The job is fake/ }),
-  );
+  await pressControl(/The job is fake/, 'radio');
   await userEvent.paste(screen.getByLabelText('Tell us more'), 'No such shop');
   await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
@@ -45,9 +44,7 @@ test('sends the reason and the note', async () => {
 test('asks for a reason before sending', async () => {
   const { requests } = renderSheet({ id: 'dispute-1' });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Send report' }),
-  );
+  await pressControl('Send report');
 
   expect(await screen.findByText('Choose what went wrong.')).toBeOnTheScreen();
   expect(requests).toEqual([]);

@@ -21,7 +21,7 @@ interface PinMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function isSamePosition(first: Position, second: Position): boolean {
+function isWithinTolerance(first: Position, second: Position): boolean {
   return (
     Math.hypot(first.lat - second.lat, first.lng - second.lng) <
     POSITION_TOLERANCE_DEGREES
@@ -48,14 +48,14 @@ export function PinMap({
 
   const { lat, lng } = position;
   useEffect(() => {
-    if (!isSamePosition({ lat, lng }, pinPosition.current)) {
+    if (!isWithinTolerance({ lat, lng }, pinPosition.current)) {
       pinPosition.current = { lat, lng };
       map.current?.fitBounds(getVisibleBounds({ lat, lng }));
     }
   }, [lat, lng]);
 
   function movePin({ center, isUserMove }: Viewport) {
-    if (isUserMove && !isSamePosition(center, pinPosition.current)) {
+    if (isUserMove && !isWithinTolerance(center, pinPosition.current)) {
       pinPosition.current = center;
       onChange(center);
     }

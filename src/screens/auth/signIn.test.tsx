@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders/account';
+import { fillField } from '../../../test/controls';
 import { refuse } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/render';
 
@@ -49,10 +50,7 @@ test.each(['123456', '१२३४५६', '123 456'])(
     });
     await requestCode('9100000001');
 
-    fireEvent.changeText(
-      await screen.findByLabelText('6-digit code'),
-      typedCode,
-    );
+    await fillField('6-digit code', typedCode);
 
     expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
     expect(

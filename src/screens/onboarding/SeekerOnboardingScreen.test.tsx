@@ -8,7 +8,8 @@ import {
 import { BackHandler } from 'react-native';
 
 import { buildHistogram, buildProfile } from '../../../test/builders/profile';
-import { refuse } from '../../../test/fakeApi';
+import { pressControl } from '../../../test/controls';
+import { listRequests, refuse } from '../../../test/fakeApi';
 import { defaultServices } from '../../../test/fakeServices';
 import { renderScreen } from '../../../test/render';
 import { emptyProfileForm } from '../profile/form/profileForm';
@@ -40,20 +41,12 @@ function renderStep(step, { values, routes, services } = {}) {
   });
 }
 
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-function listRequests(requests, route) {
-  return requests.filter(request => request.route === route);
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 test('names each missing field of the first step', async () => {
   renderStep('work', { values: emptyProfileForm });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   expect(screen.getByText(/at least one skill/)).toBeOnTheScreen();
@@ -66,7 +59,7 @@ test.each([
 ])('names the cause for the salary %s', async (salary, message) => {
   renderStep('work', { values: { expected_salary: salary } });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -79,7 +72,7 @@ test('a refused referral code keeps the first step open', async () => {
     },
   });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Unknown code.')).toBeOnTheScreen();
   expect(screen.getByText(WORK_TITLE)).toBeOnTheScreen();
@@ -94,7 +87,7 @@ test('a lost connection during the code check does not block the step', async ()
     },
   });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText(HOME_TITLE)).toBeOnTheScreen();
 });
@@ -115,7 +108,7 @@ test('fills in the referral code of the link that opened the app', async () => {
 test('Android Back returns to the previous step', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   renderStep('work');
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText(HOME_TITLE);
 
   const pressBack = addListener.mock.lastCall[1];
@@ -138,7 +131,7 @@ test('the minutes follow the travel mode', async () => {
   renderStep('travel');
   await screen.findByText('up to about 40 min');
 
-  await press('Walk', 'radio');
+  await pressControl('Walk', 'radio');
 
   expect(screen.getByText('up to about 150 min')).toBeOnTheScreen();
 });
@@ -146,7 +139,7 @@ test('the minutes follow the travel mode', async () => {
 test('saves a hidden profile with a 10 km radius by default', async () => {
   const { requests } = renderStep('travel');
 
-  await press('Show 30 jobs');
+  await pressControl('Show 30 jobs');
 
   await waitFor(() =>
     expect(listRequests(requests, 'PUT /profile')[0].body).toMatchObject({
@@ -161,7 +154,7 @@ test('saves a hidden profile with a 10 km radius by default', async () => {
 test('removes the draft once the profile is saved', async () => {
   const { services } = renderStep('travel');
 
-  await press('Show 30 jobs');
+  await pressControl('Show 30 jobs');
 
   await waitFor(async () =>
     expect(await services.storage.getItem(DRAFT_KEY)).toBeNull(),
@@ -171,8 +164,8 @@ test('removes the draft once the profile is saved', async () => {
 test('a skipped home is left out of the profile', async () => {
   const { requests } = renderStep('home', { values: { home: null } });
 
-  await press('Skip for now');
-  await press('Finish');
+  await pressControl('Skip for now');
+  await pressControl('Finish');
 
   await waitFor(() =>
     expect(listRequests(requests, 'PUT /profile')).toHaveLength(1),
@@ -193,7 +186,7 @@ test.each([
     routes: { 'PUT /profile': refuse(422, 'Refused.', field) },
   });
 
-  await press('Show 30 jobs');
+  await pressControl('Show 30 jobs');
 
   expect(await screen.findByText('Refused.')).toBeOnTheScreen();
   expect(screen.getByText(title)).toBeOnTheScreen();
@@ -203,7 +196,7 @@ test('offers to sign out on the first step', async () => {
   const { services } = renderStep('work', {
     routes: { 'POST /auth/sign-out': null },
   });
-  await press('Sign out');
+  await pressControl('Sign out');
 
   await userEvent.press(await screen.findByText('Sign out'));
 

@@ -7,7 +7,7 @@ import { useProfile, useUpdateProfile } from '../../api/profile';
 import type { Profile, ProfilePatch } from '../../api/schema';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorMessage } from '../../components/Field';
-import { QueryView } from '../../components/QueryView';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { WriteButton } from '../../components/WriteButton';
@@ -25,13 +25,10 @@ interface ProfileEditorProps {
 /** A screen that edits and saves one part of the profile. */
 export function ProfileEditor(props: ProfileEditorProps) {
   const profile = useProfile();
-  if (profile.data) {
-    return <ProfileForm {...props} profile={profile.data} />;
-  }
-  return (
-    <Screen header={<ScreenHeader title={props.title} />}>
-      <QueryView query={profile}>{() => null}</QueryView>
-    </Screen>
+  return profile.data ? (
+    <ProfileForm {...props} profile={profile.data} />
+  ) : (
+    <LoadingScreen title={props.title} query={profile} />
   );
 }
 

@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPayout, buildWallet } from '../../../test/builders/wallet';
-import { refuse } from '../../../test/fakeApi';
+import { fillField, pressControl } from '../../../test/controls';
+import { listRequests, refuse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { PayoutSetupScreen } from './PayoutSetupScreen';
 
@@ -16,21 +17,12 @@ function renderSetup(routes = {}) {
       ...routes,
     },
   });
-  const listRequests = route =>
-    requests.filter(request => request.route === route);
+
   const listKeys = () =>
-    listRequests('POST /payouts').map(request =>
+    listRequests(requests, 'POST /payouts').map(request =>
       request.headers.get('Idempotency-Key'),
     );
-  return { listRequests, listKeys };
-}
-
-async function fill(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-async function press(text) {
-  await userEvent.press(await screen.findByText(text));
+  return { requests, listKeys };
 }
 
 async function fillUpiId(text) {
@@ -38,20 +30,20 @@ async function fillUpiId(text) {
 }
 
 async function fillBankAccount(repeatedNumber) {
-  await press('Bank account');
-  await fill('Name on the account', 'Priya Kale');
-  await fill('Account number', '000123456789');
-  await fill('Type the number again', repeatedNumber);
-  await fill('IFSC', 'SBIN0001234');
+  await pressControl('Bank account', 'tab');
+  await fillField('Name on the account', 'Priya Kale');
+  await fillField('Account number', '000123456789');
+  await fillField('Type the number again', repeatedNumber);
+  await fillField('IFSC', 'SBIN0001234');
 }
 
 async function confirmAndFail() {
-  await press('Confirm withdrawal');
+  await pressControl('Confirm withdrawal');
   await screen.findByText(FAILURE_MESSAGE);
 }
 
 async function cancelConfirmation() {
-  await press('Cancel');
+  await pressControl('Cancel');
   await waitFor(() =>
     expect(screen.queryByText('Cancel')).not.toBeOnTheScreen(),
   );
@@ -71,7 +63,7 @@ test('proposes no more than is left of the daily limit', async () => {
 test('a retry of one confirmation repeats its key', async () => {
   const { listKeys } = renderSetup();
   await fillUpiId('priya@okaxis');
-  await press('Continue');
+  await pressControl('Continue');
 
   await confirmAndFail();
   await confirmAndFail();
@@ -82,11 +74,11 @@ test('a retry of one confirmation repeats its key', async () => {
 test('a reopened confirmation of the same payout repeats its key', async () => {
   const { listKeys } = renderSetup();
   await fillUpiId('priya@okaxis');
-  await press('Continue');
+  await pressControl('Continue');
   await confirmAndFail();
   await cancelConfirmation();
 
-  await press('Continue');
+  await pressControl('Continue');
   await confirmAndFail();
 
   expect(listKeys()).toEqual([expect.any(String), listKeys()[0]]);
@@ -95,36 +87,36 @@ test('a reopened confirmation of the same payout repeats its key', async () => {
 test('a changed amount gets a new key', async () => {
   const { listKeys } = renderSetup();
   await fillUpiId('priya@okaxis');
-  await press('Continue');
+  await pressControl('Continue');
   await confirmAndFail();
   await cancelConfirmation();
 
-  await fill('Amount', '200');
-  await press('Continue');
+  await fillField('Amount', '200');
+  await pressControl('Continue');
   await confirmAndFail();
 
   expect(new Set(listKeys()).size).toBe(2);
 });
 
 test('different account numbers are refused before any request', async () => {
-  const { listRequests } = renderSetup();
+  const { requests } = renderSetup();
   await fillBankAccount('000123456780');
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText(/numbers are different/)).toBeOnTheScreen();
-  expect(listRequests('POST /payouts/preview')).toEqual([]);
+  expect(listRequests(requests, 'POST /payouts/preview')).toEqual([]);
 });
 
 test('a bank payout leaves out a UPI ID that was typed earlier', async () => {
-  const { listRequests } = renderSetup();
+  const { requests } = renderSetup();
   await fillUpiId('priya@okaxis');
   await fillBankAccount('0001 23456789');
 
-  await press('Continue');
+  await pressControl('Continue');
 
   await screen.findByText('Withdraw ₹300?');
-  expect(listRequests('POST /payouts/preview')[0].body).toEqual({
+  expect(listRequests(requests, 'POST /payouts/preview')[0].body).toEqual({
     amount_inr: 300,
     method: 'bank',
     account_holder: 'Priya Kale',

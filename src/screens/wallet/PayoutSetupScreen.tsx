@@ -7,9 +7,9 @@ import { useWallet } from '../../api/wallet';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorMessage, Field } from '../../components/Field';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { MoneyField } from '../../components/MoneyField';
 import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -25,18 +25,13 @@ export function PayoutSetupScreen({
 }: RootScreenProps<'PayoutSetup'>) {
   const { t } = useTranslation();
   const wallet = useWallet();
-  if (wallet.data) {
-    return (
-      <PayoutForm
-        wallet={wallet.data}
-        onCreated={payoutId => navigation.replace('PayoutDetail', { payoutId })}
-      />
-    );
-  }
-  return (
-    <Screen header={<ScreenHeader title={t('wallet:setup.title')} />}>
-      <QueryView query={wallet}>{() => null}</QueryView>
-    </Screen>
+  return wallet.data ? (
+    <PayoutForm
+      wallet={wallet.data}
+      onCreated={payoutId => navigation.replace('PayoutDetail', { payoutId })}
+    />
+  ) : (
+    <LoadingScreen title={t('wallet:setup.title')} query={wallet} />
   );
 }
 

@@ -11,8 +11,8 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { BalanceCard } from './BalanceCard';
-import { InviteCard } from './InviteCard';
 import { PayoutCard } from './PayoutCard';
+import { ReferralCodeCard } from './ReferralCodeCard';
 import { ReferralList } from './ReferralList';
 
 const skeleton = (
@@ -61,7 +61,7 @@ export function ReferScreen() {
             {unsettledPayouts?.map(payout => (
               <PayoutCard key={payout.id} payout={payout} />
             ))}
-            <InviteCard wallet={wallet} />
+            <ReferralCodeCard wallet={wallet} />
             <ReferralList query={referrals} />
           </ScrollContent>
         )}

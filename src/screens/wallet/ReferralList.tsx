@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errors';
@@ -11,6 +10,7 @@ import { QueryView } from '../../components/QueryView';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useDialog } from '../../components/useDialog';
 import { ReferralRow } from './ReferralRow';
 import { ReferralSheet } from './ReferralSheet';
 
@@ -20,13 +20,7 @@ export function ReferralList({
   query: ReturnType<typeof useReferrals>;
 }) {
   const { t } = useTranslation();
-  const [selectedReferral, setSelectedReferral] = useState<Referral>();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openReferral(referral: Referral) {
-    setSelectedReferral(referral);
-    setIsSheetVisible(true);
-  }
+  const sheet = useDialog<Referral>();
 
   return (
     <Column gap="sm">
@@ -45,7 +39,7 @@ export function ReferralList({
                   <ReferralRow
                     key={referral.id}
                     referral={referral}
-                    onPress={() => openReferral(referral)}
+                    onPress={() => sheet.open(referral)}
                   />
                 ))}
             </ListSection>
@@ -63,12 +57,11 @@ export function ReferralList({
           onPress={query.fetchNextPage}
         />
       )}
-      {selectedReferral && (
+      {sheet.subject && (
         <ReferralSheet
-          key={selectedReferral.id}
-          referral={selectedReferral}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
+          key={sheet.subject.id}
+          referral={sheet.subject}
+          {...sheet.modalProps}
         />
       )}
     </Column>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useChangeStage } from '../../../api/applicants';
 import type { Application } from '../../../api/schema';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import type { DialogProps } from '../../../components/useDialog';
 import { useToast } from '../../../context/ToastContext';
-import type { DialogProps } from '../shared/useDialog';
 import { getApplicantName } from './applicantName';
 import { stageIcons } from './stageOptions';
 

@@ -10,9 +10,9 @@ import { RatingInput } from '../../../components/RatingInput';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
+import type { DialogProps } from '../../../components/useDialog';
 import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
-import type { DialogProps } from '../shared/useDialog';
 import { SheetSubject } from './SheetSubject';
 
 export function FeedbackSheet({

@@ -8,10 +8,10 @@ import type { Application } from '../../../api/schema';
 import { ErrorMessage } from '../../../components/Field';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
+import type { DialogProps } from '../../../components/useDialog';
 import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { formatDayAndTime } from '../../../utils/dates';
-import type { DialogProps } from '../shared/useDialog';
 import { InterviewTimePicker } from './InterviewTimePicker';
 import { SheetSubject } from './SheetSubject';
 

@@ -7,12 +7,9 @@ import {
   buildReceivedApplication,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
-import {
-  employerRoutes,
-  listBodies,
-  pressControl,
-} from '../../../../test/employer';
-import { refuse } from '../../../../test/fakeApi';
+import { pressControl } from '../../../../test/controls';
+import { employerRoutes } from '../../../../test/employer';
+import { listBodies, refuse } from '../../../../test/fakeApi';
 import { defaultServices } from '../../../../test/fakeServices';
 import { renderScreen } from '../../../../test/render';
 import { formatTimeOfDay } from '../../../utils/dates';

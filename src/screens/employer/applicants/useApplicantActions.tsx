@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeStage } from '../../../api/applicants';
 import type { Application } from '../../../api/schema';
+import { useDialog } from '../../../components/useDialog';
 import { useToast } from '../../../context/ToastContext';
-import { useDialog } from '../shared/useDialog';
 import { type Decision, DecisionDialog } from './DecisionDialog';
 import { FeedbackSheet } from './FeedbackSheet';
 import { InterviewSheet } from './InterviewSheet';

@@ -7,6 +7,7 @@ import { useCompany, useUpdateCompany } from '../../../api/company';
 import type { Company } from '../../../api/schema';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { DiscardGuard } from '../../../components/DiscardGuard';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -14,7 +15,6 @@ import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { setServerError } from '../../../utils/setServerError';
 import { getReviewStatus, reviewStatusStyles } from '../shared/companyStatus';
-import { LoadingScreen } from '../shared/LoadingScreen';
 import { CompanyErrorSummary, CompanyFields } from './CompanyFields';
 import {
   type CompanyValues,

@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/builders/account';
 import { buildCompany } from '../../../../test/builders/company';
 import { buildPlace } from '../../../../test/builders/profile';
-import {
-  listBodies,
-  pressControl,
-  renderEmployerApp,
-} from '../../../../test/employer';
-import { refuse } from '../../../../test/fakeApi';
+import { fillField, pressControl } from '../../../../test/controls';
+import { renderEmployerApp } from '../../../../test/employer';
+import { listBodies, refuse } from '../../../../test/fakeApi';
 
 const onboardingRoutes = {
   'GET /account': buildUser({ role: 'employer', is_onboarded: false }),
@@ -16,11 +13,8 @@ const onboardingRoutes = {
 };
 
 async function fillCompanyForm() {
-  fireEvent.changeText(
-    await screen.findByLabelText('Company name'),
-    'Arogya Medicals',
-  );
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Rekha Joshi');
+  await fillField('Company name', 'Arogya Medicals');
+  await fillField('Your name', 'Rekha Joshi');
   await pressControl(/current location/);
   await screen.findByText(buildPlace().label);
 }
@@ -28,7 +22,7 @@ async function fillCompanyForm() {
 async function editCompany(label, text) {
   await pressControl('Company', 'tab');
   await pressControl('Edit company');
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fillField(label, text);
   await pressControl('Save');
 }
 

@@ -9,7 +9,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing, type Tone } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/dates';
-import { getLocality, getWorkplace } from '../shared/locations';
+import { getLocality } from '../../../utils/placeLabel';
 import { StageFunnel } from './StageFunnel';
 
 const statusTones = {
@@ -51,7 +51,7 @@ export function CompanyJobCard({
               {job.title}
             </Text>
             <Text variant="meta" color="textSecondary">
-              {getLocality(getWorkplace(job))} · {detail}
+              {getLocality(job.location_label)} · {detail}
             </Text>
           </Column>
           <Badge

@@ -6,11 +6,9 @@ import {
   buildStageCounts,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
-import {
-  listBodies,
-  pressControl,
-  renderEmployerApp,
-} from '../../../../test/employer';
+import { pressControl } from '../../../../test/controls';
+import { renderEmployerApp } from '../../../../test/employer';
+import { listBodies } from '../../../../test/fakeApi';
 
 const jobWithApplicants = buildCompanyJob({
   stage_counts: buildStageCounts({

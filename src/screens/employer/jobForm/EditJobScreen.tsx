@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../../api/company';
 import { useCompanyJob } from '../../../api/companyJobs';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import type { RootScreenProps } from '../../../navigation/types';
-import { LoadingScreen } from '../shared/LoadingScreen';
 import { JobForm } from './JobForm';
 
 export function EditJobScreen({ route }: RootScreenProps<'EditJob'>) {

@@ -8,6 +8,7 @@ import { Field } from '../../../components/Field';
 import { getPerkIcon, getPerkLabel } from '../../../components/perks';
 import { Column, Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
+import { toggleItem } from '../../../utils/toggleItem';
 import type { JobFieldsProps } from './jobValues';
 
 /** The most common fixed perks come first in the contract. */
@@ -29,14 +30,6 @@ export function PerkPicker({ control }: JobFieldsProps) {
     ...fixedPerks.slice(0, isExpanded ? undefined : COLLAPSED_PERK_COUNT),
     ...value,
   ]);
-
-  function togglePerk(perk: string) {
-    onChange(
-      value.includes(perk)
-        ? value.filter(other => other !== perk)
-        : [...value, perk],
-    );
-  }
 
   function addCustomPerk() {
     if (!customPerk || isFull) {
@@ -68,7 +61,7 @@ export function PerkPicker({ control }: JobFieldsProps) {
               label={getPerkLabel(t, perk)}
               isSelected={value.includes(perk)}
               isDisabled={isFull && !value.includes(perk)}
-              onPress={() => togglePerk(perk)}
+              onPress={() => onChange(toggleItem(value, perk))}
             />
           ))}
           {!isExpanded && (

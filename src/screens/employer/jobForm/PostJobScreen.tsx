@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../../api/company';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { JobForm } from './JobForm';
 
 export function PostJobScreen() {

@@ -1,24 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildCompany,
   buildCompanyJob,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
-import {
-  listBodies,
-  pressControl,
-  renderEmployerApp,
-} from '../../../../test/employer';
-import { refuse } from '../../../../test/fakeApi';
+import { fillField, pressControl } from '../../../../test/controls';
+import { renderEmployerApp } from '../../../../test/employer';
+import { listBodies, refuse } from '../../../../test/fakeApi';
 import { limits } from '../../../api/limits';
 
 const echoJob = request => buildCompanyJob(request.body);
-
-async function typeInto(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openJobForm(action) {
   await pressControl('Options for Billing Executive');
@@ -29,7 +22,7 @@ async function openJobForm(action) {
 test('a draft needs only a title', async () => {
   const { requests } = renderEmployerApp({ 'POST /jobs': echoJob });
   await pressControl('Post job');
-  await typeInto('Job title', 'Cashier');
+  await fillField('Job title', 'Cashier');
 
   await pressControl('Save draft');
 
@@ -42,8 +35,8 @@ test('a draft needs only a title', async () => {
 test('a draft with an unreadable salary is not saved', async () => {
   renderEmployerApp();
   await pressControl('Post job');
-  await typeInto('Job title', 'Cashier');
-  await typeInto('Minimum salary', 'ten');
+  await fillField('Job title', 'Cashier');
+  await fillField('Minimum salary', 'ten');
 
   await pressControl('Save draft');
 
@@ -71,7 +64,7 @@ test('a new maximum clears the refusal of the salary range', async () => {
   await pressControl('Save changes');
   await screen.findByText('The minimum is too high.');
 
-  await typeInto('Maximum salary', '30000');
+  await fillField('Maximum salary', '30000');
 
   expect(screen.queryByText('The minimum is too high.')).toBeNull();
 });
@@ -79,7 +72,7 @@ test('a new maximum clears the refusal of the salary range', async () => {
 test('a half-filled form is restored after leaving it', async () => {
   renderEmployerApp();
   await pressControl('Post job');
-  await typeInto('Job title', 'Cashier');
+  await fillField('Job title', 'Cashier');
   await pressControl('Back');
 
   await pressControl('Post job');
@@ -106,7 +99,7 @@ test('Start over removes the stored values', async () => {
 test('a saved job leaves no stored values', async () => {
   const { services } = renderEmployerApp({ 'POST /jobs': echoJob });
   await pressControl('Post job');
-  await typeInto('Job title', 'Cashier');
+  await fillField('Job title', 'Cashier');
 
   await pressControl('Save draft');
 
@@ -141,7 +134,7 @@ test.each([
 ])('the typed perk %s is saved as %s', async (text, expectedPerk) => {
   const { requests } = renderEmployerApp({ 'PATCH /jobs/job-1': echoJob });
   await openJobForm(/Edit job/);
-  await typeInto('Your own perk', text);
+  await fillField('Your own perk', text);
   await pressControl(/^Add “/);
 
   await pressControl('Save changes');

@@ -7,9 +7,9 @@ import {
 } from '../../../api/companyJobs';
 import type { Job } from '../../../api/schema';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import type { DialogProps } from '../../../components/useDialog';
 import { useToast } from '../../../context/ToastContext';
 import { countActiveApplicants } from './stageCounts';
-import type { DialogProps } from './useDialog';
 
 interface EndJobDialogProps extends DialogProps {
   job: Job;

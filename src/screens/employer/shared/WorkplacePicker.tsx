@@ -10,12 +10,8 @@ import {
   type PickedLocation,
 } from '../../../components/LocationPicker';
 import { Row } from '../../../components/Stack';
-import {
-  getLocality,
-  getOffice,
-  getWorkplace,
-  isSamePosition,
-} from './locations';
+import { getLocality } from '../../../utils/placeLabel';
+import { getOffice, getWorkplace, isSamePosition } from './locations';
 
 const MAX_OPTION_COUNT = 6;
 
@@ -62,7 +58,7 @@ export function WorkplacePicker({
               label={
                 index === 0
                   ? t('employer:workplace.office')
-                  : getLocality(option)
+                  : getLocality(option.label)
               }
               isSelected={option === selectedOption}
               onPress={() => {

@@ -14,11 +14,6 @@ export function getWorkplace(job: Job): PickedLocation {
   return { lat: job.lat, lng: job.lng, label: job.location_label };
 }
 
-/** Returns the first part of a "Locality, City, State" label. */
-export function getLocality(location: PickedLocation): string {
-  return location.label.split(',')[0];
-}
-
 export function isSamePosition(first: Position, second: Position): boolean {
   return first.lat === second.lat && first.lng === second.lng;
 }

@@ -4,7 +4,7 @@ import type { Job } from '../../../api/schema';
 import { RadioRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
-import type { DialogProps } from '../shared/useDialog';
+import type { DialogProps } from '../../../components/useDialog';
 
 interface JobChoiceSheetProps extends DialogProps {
   jobs: Job[];

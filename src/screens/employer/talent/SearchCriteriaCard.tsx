@@ -10,7 +10,8 @@ import { RadiusMap } from '../../../components/map/RadiusMap';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
-import { getLocality, getOffice, isSamePosition } from '../shared/locations';
+import { getLocality } from '../../../utils/placeLabel';
+import { getOffice, isSamePosition } from '../shared/locations';
 import type { CriteriaPart, SearchCriteria } from './CriteriaSheet';
 
 interface SearchCriteriaCardProps {
@@ -49,7 +50,7 @@ export function SearchCriteriaCard({
               ? t('hiring:talent.aroundOffice', { radiusKm })
               : t('hiring:talent.aroundLocality', {
                   radiusKm,
-                  locality: getLocality(center),
+                  locality: getLocality(center.label),
                 })}
           </Text>
           <Button

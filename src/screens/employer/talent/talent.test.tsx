@@ -6,12 +6,9 @@ import {
   buildTalent,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
-import {
-  employerRoutes,
-  listBodies,
-  pressControl,
-} from '../../../../test/employer';
-import { refuse } from '../../../../test/fakeApi';
+import { pressControl } from '../../../../test/controls';
+import { employerRoutes } from '../../../../test/employer';
+import { listBodies, refuse } from '../../../../test/fakeApi';
 import { renderScreen } from '../../../../test/render';
 import { TalentScreen } from './TalentScreen';
 

@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildApplication } from '../../../../test/builders/applications';
 import { buildJobCard, buildJobDetail } from '../../../../test/builders/jobs';
 import { buildProfile } from '../../../../test/builders/profile';
-import { refuse } from '../../../../test/fakeApi';
+import { pressControl } from '../../../../test/controls';
+import { listBodies, refuse } from '../../../../test/fakeApi';
 import { defaultServices } from '../../../../test/fakeServices';
 import { renderScreen } from '../../../../test/render';
 import { JobDetailScreen } from './JobDetailScreen';
@@ -29,10 +30,6 @@ function renderApplication(overrides, { routes = {}, services = {} } = {}) {
       routes: { 'GET /applications/application-1': application, ...routes },
     },
   );
-}
-
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('measures the distance from the coordinates', async () => {
@@ -83,7 +80,7 @@ test('says that the company recorded its feedback score', async () => {
 test('explains the neutral rank of a company without a score', async () => {
   renderDetail();
 
-  await press('Why this job');
+  await pressControl('Why this job');
 
   expect(await screen.findByText(/gets a middle score/)).toBeOnTheScreen();
   expect(screen.getByText('18 of 30')).toBeOnTheScreen();
@@ -93,7 +90,7 @@ test('shares the link with the referral code', async () => {
   const shareText = jest.fn().mockResolvedValue('shared');
   renderDetail({}, { services: { sharing: { shareText } } });
 
-  await press('Share this job');
+  await pressControl('Share this job');
 
   expect(shareText).toHaveBeenCalledWith(
     expect.stringContaining(buildJobDetail().share_url),
@@ -113,7 +110,7 @@ test('shows the refusal of an application', async () => {
     { routes: { 'POST /applications': refuse(409, 'This job has closed.') } },
   );
 
-  await press('Apply now');
+  await pressControl('Apply now');
 
   expect(await screen.findByText('This job has closed.')).toBeOnTheScreen();
 });
@@ -130,7 +127,7 @@ test('shows Applied when the server recorded an application whose response was l
   };
   renderDetail({}, { routes });
 
-  await press('Apply now');
+  await pressControl('Apply now');
 
   expect(await screen.findByRole('button', { name: 'Applied' })).toBeDisabled();
 });
@@ -158,7 +155,7 @@ describe('application', () => {
       { services: { links: { ...defaultServices.links, openUrl } } },
     );
 
-    await press('Call recruiter');
+    await pressControl('Call recruiter');
 
     expect(openUrl).toHaveBeenCalledWith('tel:+919100000002');
   });
@@ -176,12 +173,14 @@ describe('application', () => {
       {},
       { routes: { 'PATCH /applications/application-1': buildApplication() } },
     );
-    const listBodies = () => requests.flatMap(({ body }) => body ?? []);
+    const route = 'PATCH /applications/application-1';
 
-    await press('Withdraw');
-    expect(listBodies()).toEqual([]);
-    await press('Withdraw application');
+    await pressControl('Withdraw');
+    expect(listBodies(requests, route)).toEqual([]);
+    await pressControl('Withdraw application');
 
-    await waitFor(() => expect(listBodies()).toEqual([{ stage: 'withdrawn' }]));
+    await waitFor(() =>
+      expect(listBodies(requests, route)).toEqual([{ stage: 'withdrawn' }]),
+    );
   });
 });

@@ -1,15 +1,11 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobCard, buildPage } from '../../../../test/builders/jobs';
 import {
   buildHistogram,
   buildProfile,
 } from '../../../../test/builders/profile';
+import { fillField, pressControl } from '../../../../test/controls';
 import { refuse } from '../../../../test/fakeApi';
 import { renderApp } from '../../../../test/render';
 import { createSeekerRoutes } from '../../../../test/seekerRoutes';
@@ -22,19 +18,15 @@ function renderFeed(routes = {}) {
   return renderApp({ routes: { ...createSeekerRoutes(jobs), ...routes } });
 }
 
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getLastFeedQuery(requests) {
   const { query } = requests.findLast(({ route }) => route === 'GET /jobs');
   return Object.fromEntries(query);
 }
 
 async function searchKeyword(keyword) {
-  await press('Search job, skill or company');
-  fireEvent.changeText(screen.getByLabelText('Job, skill or company'), keyword);
-  await press('Search');
+  await pressControl('Search job, skill or company');
+  await fillField('Job, skill or company', keyword);
+  await pressControl('Search');
 }
 
 /** Returns a histogram whose jobCount jobs all lie at nearestKm. */
@@ -66,8 +58,8 @@ test('prompts for a home, and does not search, when the profile has none', async
 test('requests the chosen sort', async () => {
   const { requests } = renderFeed();
 
-  await press(/Best ranked/);
-  await press(/Nearest/, 'radio');
+  await pressControl(/Best ranked/);
+  await pressControl(/Nearest/, 'radio');
 
   await waitFor(() => expect(getLastFeedQuery(requests).sort).toBe('nearest'));
 });
@@ -76,10 +68,10 @@ describe('filters', () => {
   test('requests the chosen job type and minimum salary', async () => {
     const { requests } = renderFeed();
 
-    await press('Filters');
-    await press('Part-time', 'checkbox');
-    await press('₹15,000', 'radio');
-    await press('Show 30 jobs');
+    await pressControl('Filters');
+    await pressControl('Part-time', 'checkbox');
+    await pressControl('₹15,000', 'radio');
+    await pressControl('Show 30 jobs');
 
     await waitFor(() =>
       expect(getLastFeedQuery(requests)).toMatchObject({
@@ -92,10 +84,10 @@ describe('filters', () => {
 
   test('keeps the sheet open with the refusal when the radius is not saved', async () => {
     renderFeed({ 'PATCH /profile': refuse(429, 'Too many requests.') });
-    await press('Filters');
+    await pressControl('Filters');
 
     fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 5);
-    await press('Show 15 jobs');
+    await pressControl('Show 15 jobs');
 
     expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
     expect(screen.getByText('Show 15 jobs')).toBeOnTheScreen();
@@ -115,10 +107,10 @@ describe('keyword search', () => {
     renderFeed();
     for (const keyword of ['tally', 'Tally']) {
       await searchKeyword(keyword);
-      await press('Clear search');
+      await pressControl('Clear search');
     }
 
-    await press('Search job, skill or company');
+    await pressControl('Search job, skill or company');
 
     expect(screen.getAllByRole('button', { name: /tally/i })).toHaveLength(1);
   });
@@ -145,7 +137,7 @@ describe('empty feed', () => {
       'PATCH /profile': ({ body }) => buildProfile(body),
     });
 
-    await press('Show the nearest job');
+    await pressControl('Show the nearest job');
 
     await waitFor(() =>
       expect(getLastFeedQuery(requests).radius_km).toBe('32'),
@@ -176,12 +168,12 @@ describe('empty feed', () => {
     renderFeed({
       'GET /jobs': ({ query }) => buildPage(query.has('type') ? [] : jobs),
     });
-    await press('Filters');
-    await press('Contract', 'checkbox');
-    await press(/^Show/);
+    await pressControl('Filters');
+    await pressControl('Contract', 'checkbox');
+    await pressControl(/^Show/);
     await screen.findByText('No jobs match your filters');
 
-    await press('Clear filters');
+    await pressControl('Clear filters');
 
     expect(await screen.findByText('Cashier')).toBeOnTheScreen();
   });
@@ -195,7 +187,7 @@ describe('saving', () => {
     const getTitleProps = job => screen.getByText(job.title).props;
     const propsBefore = jobs.map(getTitleProps);
 
-    await press('Save Driver');
+    await pressControl('Save Driver');
     await screen.findByLabelText('Remove Driver from saved');
 
     const renderedJobs = jobs.filter(
@@ -220,7 +212,7 @@ describe('saving', () => {
     });
     await screen.findByText('Cashier');
     await waitFor(() => expect(getLastFeedQuery(requests).cursor).toBe('next'));
-    await press('Save Cashier');
+    await pressControl('Save Cashier');
 
     respondWithNextPage(buildPage([jobs[1]]));
 
@@ -233,7 +225,7 @@ describe('saving', () => {
   test('shows a refusal and empties the heart again', async () => {
     renderFeed({ 'PUT /saved-jobs/Driver': refuse(409, 'The list is full.') });
 
-    await press('Save Driver');
+    await pressControl('Save Driver');
 
     expect(await screen.findByText('The list is full.')).toBeOnTheScreen();
     expect(await screen.findByLabelText('Save Driver')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import type { JobFilters } from '../../../api/jobs';
 import { limits } from '../../../api/limits';
 import type { JobType } from '../../../api/schema';
+import { toggleItem } from '../../../utils/toggleItem';
 
 /** Counts the choices of the filter sheet, which exclude the keyword. */
 export function countFilters(filters: JobFilters): number {
@@ -12,10 +13,9 @@ export function toggleJobType(
   selectedTypes: JobType[] = [],
   type: JobType,
 ): JobType[] | undefined {
+  const toggledTypes = toggleItem(selectedTypes, type);
   const types = limits.JobType.enum.filter(option =>
-    option === type
-      ? !selectedTypes.includes(option)
-      : selectedTypes.includes(option),
+    toggledTypes.includes(option),
   );
   return types.length > 0 ? types : undefined;
 }

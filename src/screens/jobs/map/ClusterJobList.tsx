@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type JobSearch, useClusterJobs } from '../../../api/clusters';
+import { type MapSearch, useClusterJobs } from '../../../api/clusters';
 import type { JobCard, JobCluster } from '../../../api/schema';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -12,7 +12,7 @@ import { createStylesHook, radius, shadows, spacing } from '../../../theme';
 import { SeekerJobCard } from '../SeekerJobCard';
 
 interface ClusterJobListProps {
-  search: JobSearch;
+  search: MapSearch;
   cluster: JobCluster;
   onClose(): void;
 }

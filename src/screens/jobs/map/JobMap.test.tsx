@@ -7,6 +7,7 @@ import {
   buildPage,
 } from '../../../../test/builders/jobs';
 import { buildCluster, KOTHRUD } from '../../../../test/builders/map';
+import { pressControl } from '../../../../test/controls';
 import { refuse } from '../../../../test/fakeApi';
 import { layOutMap } from '../../../../test/map';
 import { renderScreen } from '../../../../test/render';
@@ -52,10 +53,6 @@ async function renderJobMap(routes = {}) {
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('shows the salary of a lone job and the size of a cluster', async () => {
   await renderJobMap();
 
@@ -77,14 +74,14 @@ test("requests clusters with the feed's filters", async () => {
 test('tapping a pin shows its card', async () => {
   await renderJobMap();
 
-  await pressButton('1 job, up to ₹21,000 a month');
+  await pressControl('1 job, up to ₹21,000 a month');
 
   expect(await screen.findByText('Billing Executive')).toBeOnTheScreen();
 });
 
 test('tapping the map hides the card', async () => {
   await renderJobMap();
-  await pressButton(/^1 job/);
+  await pressControl(/^1 job/);
   await screen.findByText('Billing Executive');
 
   fireEvent.press(screen.getByTestId('map-background'));
@@ -95,7 +92,7 @@ test('tapping the map hides the card', async () => {
 test('tapping a cluster zooms in', async () => {
   const { getLastQuery } = await renderJobMap();
 
-  await pressButton(/^9 jobs/);
+  await pressControl(/^9 jobs/);
 
   await waitFor(() =>
     expect(getLastQuery('GET /jobs/clusters').get('zoom')).toBe('15'),
@@ -105,7 +102,7 @@ test('tapping a cluster zooms in', async () => {
 test('jobs on one spot open as a list', async () => {
   const { getLastQuery } = await renderJobMap();
 
-  await pressButton(/^2 jobs/);
+  await pressControl(/^2 jobs/);
 
   expect(await screen.findByText('Waiter')).toBeOnTheScreen();
   expect(getLastQuery('GET /jobs').getAll('bounds')).toEqual([
@@ -121,7 +118,7 @@ test('a failure shows its message, and Retry loads the pins', async () => {
   await renderJobMap({ 'GET /jobs/clusters': answer });
   await screen.findByText('Something broke.');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('₹21k')).toBeOnTheScreen();
 });

@@ -3,11 +3,11 @@ import { hashKey } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { JobSearch } from '../../../api/clusters';
+import type { MapSearch } from '../../../api/clusters';
 import type { JobCluster } from '../../../api/schema';
 
 /** Holds the tapped cluster. A change of search and Android Back both clear it. */
-export function useClusterSelection(search: JobSearch) {
+export function useClusterSelection(search: MapSearch) {
   const searchHash = hashKey([search]);
   const [selection, setSelection] = useState<{
     searchHash: string;

@@ -2,13 +2,13 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../../api/limits';
-import type { JobType } from '../../../api/schema';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { MoneyField } from '../../../components/MoneyField';
 import { SkillPicker } from '../../../components/SkillPicker';
 import { Row } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
+import { toggleItem } from '../../../utils/toggleItem';
 import type { ProfileFormValues } from './profileForm';
 
 const EXPERIENCE_PRESETS = [2, 5, 10];
@@ -69,14 +69,6 @@ export function JobTypesField() {
     name: 'job_types',
   });
 
-  function toggleJobType(jobType: JobType) {
-    field.onChange(
-      field.value.includes(jobType)
-        ? field.value.filter(selectedType => selectedType !== jobType)
-        : [...field.value, jobType],
-    );
-  }
-
   return (
     <Field
       label={t('profile:jobTypes.label')}
@@ -89,7 +81,7 @@ export function JobTypesField() {
             key={jobType}
             label={t(`common:jobType.${jobType}`)}
             isSelected={field.value.includes(jobType)}
-            onPress={() => toggleJobType(jobType)}
+            onPress={() => field.onChange(toggleItem(field.value, jobType))}
           />
         ))}
       </Row>

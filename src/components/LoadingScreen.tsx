@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { QueryView } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
-import { CardListSkeleton } from '../../../components/Skeleton';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { CardListSkeleton } from './Skeleton';
 
 interface LoadingScreenProps {
   title: string;

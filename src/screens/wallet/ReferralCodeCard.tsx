@@ -10,7 +10,7 @@ import { createStylesHook, radius, sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { useShareInvite } from './useShareInvite';
 
-export function InviteCard({ wallet }: { wallet: Wallet }) {
+export function ReferralCodeCard({ wallet }: { wallet: Wallet }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const shareInvite = useShareInvite(wallet);

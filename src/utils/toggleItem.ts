@@ -1,0 +1,6 @@
+/** Returns items without item if it is there, and with item at the end otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
