@@ -60,7 +60,7 @@ func TestDeletionLeavesNothingOfASeekerInAnyTable(t *testing.T) {
 	payout := seeker.settlePayout(decode[api.Payout](seeker.requestPayout(300), 201), "paid")
 	job := recruiter.publishJob()
 	hiring := hiringFixture{server: server, recruiter: recruiter, application: seeker.apply(job.ID)}
-	hiring.scheduleInterviewAtEleven(2, object{"interview_note": "Sneha, ask for Meera"})
+	hiring.scheduleInterviewAtEleven(object{"interview_note": "Sneha, ask for Meera"})
 	recruiter.setStage(hiring.application.ID, api.StageInterviewed)
 	recruiter.requestFeedback(hiring.application.ID, object{"note": "Sneha was on time"}).expectStatus(201)
 	seeker.post("/disputes", object{"subject_type": "job", "subject_id": job.ID, "reason": "fake", "note": "This is Sneha"}).expectStatus(201)

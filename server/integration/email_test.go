@@ -18,18 +18,18 @@ const seekerAddress = "priya@example.test"
 
 var confirmationLinkPattern = regexp.MustCompile(`http://127.0.0.1:8080/confirm-email\?token=(\w+)`)
 
-// listMail empties the outbox and returns the messages to address, newest first.
-func (s *testServer) listMail(address string) []mail.Message {
+// listMail empties the outbox and returns the messages to seekerAddress, newest first.
+func (s *testServer) listMail() []mail.Message {
 	s.t.Helper()
 	s.advanceClock(0)
-	return s.fakes.MailInbox.ListMessages(address)
+	return s.fakes.MailInbox.ListMessages(seekerAddress)
 }
 
 // requestAddress saves seekerAddress and returns the token of its link.
 func (c *client) requestAddress() (token string) {
 	c.server.t.Helper()
 	c.patch("/profile", object{"email": seekerAddress}).expectStatus(200)
-	return confirmationLinkPattern.FindStringSubmatch(c.server.listMail(seekerAddress)[0].Body)[1]
+	return confirmationLinkPattern.FindStringSubmatch(c.server.listMail()[0].Body)[1]
 }
 
 func (c *client) confirmAddress() {
@@ -111,18 +111,18 @@ func TestInterviewDetailsGoToAConfirmedAddress(t *testing.T) {
 	hiring := startHiring(t)
 	hiring.seeker.confirmAddress()
 
-	hiring.scheduleInterviewAtEleven(2, object{"interview_note": "Bring your <Aadhaar> {{card}}"})
+	hiring.scheduleInterviewAtEleven(object{"interview_note": "Bring your <Aadhaar> {{card}}"})
 
-	expectTexts(t, hiring.server.listMail(seekerAddress)[0].Body, "Store Cashier", "11:00 am IST", "Kothrud", "Bring your <Aadhaar> {{card}}")
+	expectTexts(t, hiring.server.listMail()[0].Body, "Store Cashier", "11:00 am IST", "Kothrud", "Bring your <Aadhaar> {{card}}")
 }
 
 func TestUnconfirmedAddressGetsOnlyItsLink(t *testing.T) {
 	hiring := startHiring(t)
 	hiring.seeker.requestAddress()
 
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 
-	expectEqual(t, len(hiring.server.listMail(seekerAddress)), 1)
+	expectEqual(t, len(hiring.server.listMail()), 1)
 }
 
 func TestPaidPayoutSendsAReceiptWithAMaskedDestination(t *testing.T) {
@@ -132,7 +132,7 @@ func TestPaidPayoutSendsAReceiptWithAMaskedDestination(t *testing.T) {
 
 	payout := seeker.settlePayout(decode[api.Payout](seeker.requestPayout(300), 201), "paid")
 
-	expectTexts(t, server.listMail(seekerAddress)[0].Body, "₹300", payout.DestinationMasked, payout.ID.String())
+	expectTexts(t, server.listMail()[0].Body, "₹300", payout.DestinationMasked, payout.ID.String())
 }
 
 // failingSender counts its attempts and fails each with err.

@@ -31,9 +31,9 @@ func (c *client) emitNotification(kind api.NotificationType) {
 	c.post("/dev/notifications", object{"user_id": c.userID, "type": kind}).expectStatus(200)
 }
 
-func (c *client) updateSettings(changes object) api.AccountSettings {
+func (c *client) updateSettings(changes object) {
 	c.server.t.Helper()
-	return decode[api.AccountSettings](c.patch("/account/settings", changes), 200)
+	c.patch("/account/settings", changes).expectStatus(200)
 }
 
 func TestStageChangeNotifiesTheSeeker(t *testing.T) {

@@ -8,16 +8,16 @@ import (
 	"aaspaas/internal/clock"
 )
 
-// scheduleInterviewAtEleven sets the interview to 11:00 IST, dayCount days after today.
-func (h hiringFixture) scheduleInterviewAtEleven(dayCount int, overrides ...object) {
+// scheduleInterviewAtEleven sets the interview to 11:00 IST, two days after today.
+func (h hiringFixture) scheduleInterviewAtEleven(overrides ...object) {
 	h.server.t.Helper()
-	interviewAt := clock.StartOfDay(h.server.fakes.Clock.Now()).AddDate(0, 0, dayCount).Add(11 * time.Hour)
+	interviewAt := clock.StartOfDay(h.server.fakes.Clock.Now()).AddDate(0, 0, 2).Add(11 * time.Hour)
 	h.requestInterview(0, append(overrides, object{"interview_at": interviewAt})...).expectStatus(200)
 }
 
 func TestReminderWaitsForTheEveningBefore(t *testing.T) {
 	hiring := startHiring(t)
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 
 	hiring.server.advanceToISTHour(17.9)
 
@@ -26,7 +26,7 @@ func TestReminderWaitsForTheEveningBefore(t *testing.T) {
 
 func TestReminderIsSentOnce(t *testing.T) {
 	hiring := startHiring(t)
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 
 	hiring.server.advanceToISTHour(18.1)
 	hiring.server.advanceClock(10)
@@ -36,10 +36,10 @@ func TestReminderIsSentOnce(t *testing.T) {
 
 func TestRescheduledInterviewGetsANewReminder(t *testing.T) {
 	hiring := startHiring(t)
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 	hiring.server.advanceToISTHour(18.1)
 
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 	hiring.server.advanceClock(24)
 
 	expectEqual(t, hiring.seeker.countNotifications(api.NotificationTypeInterviewReminder), 2)
@@ -47,7 +47,7 @@ func TestRescheduledInterviewGetsANewReminder(t *testing.T) {
 
 func TestRejectedApplicantGetsNoReminder(t *testing.T) {
 	hiring := startHiring(t)
-	hiring.scheduleInterviewAtEleven(2)
+	hiring.scheduleInterviewAtEleven()
 	hiring.recruiter.setStage(hiring.application.ID, api.StageRejected)
 
 	hiring.server.advanceToISTHour(18.1)
