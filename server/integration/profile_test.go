@@ -66,6 +66,16 @@ func TestPatchKeepsTheOtherProfileFields(t *testing.T) {
 	expectEqual(t, seeker.getProfile(), expected)
 }
 
+func TestHomeWithoutALabelGetsTheLabelOfItsLocality(t *testing.T) {
+	server := startServer(t)
+
+	for _, label := range []any{nil, " "} {
+		profile := server.createSeeker(object{"home_label": label}).getProfile()
+
+		expectEqual(t, profile.HomeLabel, new("Kothrud, Pune, Maharashtra"))
+	}
+}
+
 func TestSavingAgainKeepsTheReferralCode(t *testing.T) {
 	seeker := startServer(t).createSeeker()
 	referralCode := seeker.getProfile().ReferralCode

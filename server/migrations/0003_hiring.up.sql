@@ -143,3 +143,4 @@ CREATE TABLE saved_jobs (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (seeker_id, job_id)
 );
+CREATE INDEX saved_jobs_job ON saved_jobs (job_id); -- Deleting a draft checks this foreign key.

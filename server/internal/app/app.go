@@ -113,7 +113,7 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		Auth:          &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
 		Gazetteer:     places,
 		Tiles:         tiles,
-		Profiles:      &profile.Service{DB: db, Clock: appClock, Referrals: referrals, Mail: mailer},
+		Profiles:      &profile.Service{DB: db, Clock: appClock, Gazetteer: places, Referrals: referrals, Mail: mailer},
 		Feed:          &feed.Service{DB: db, Clock: appClock, Index: index, PublicURL: a.Config.PublicURL},
 		Talent:        &talent.Service{DB: db, Index: index},
 		Companies:     &company.Service{DB: db, Clock: appClock},

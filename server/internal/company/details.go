@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"aaspaas/internal/apperr"
+	"aaspaas/internal/auth"
 	"aaspaas/internal/database"
 	"aaspaas/internal/geo"
 	"aaspaas/internal/store"
@@ -79,7 +80,11 @@ func (s *Service) Update(ctx context.Context, userID uuid.UUID, typed Details) (
 	return s.GetOverview(ctx, userID)
 }
 
+// lockForRecruiter locks the account and then the company, in the same order as account deletion.
 func lockForRecruiter(ctx context.Context, tx *store.Queries, userID uuid.UUID) (store.Company, error) {
+	if err := auth.LockAccount(ctx, tx, userID); err != nil {
+		return store.Company{}, err
+	}
 	company, err := GetForRecruiter(ctx, tx, userID)
 	if err != nil {
 		return store.Company{}, err

@@ -35,3 +35,16 @@ func TestMigrationsRevertAndApplyAgain(t *testing.T) {
 		t.Fatalf("migrate up: %v", err)
 	}
 }
+
+// Without such an index, deleting one referenced row scans the whole referencing table.
+func TestForeignKeysToDeletableRowsAreIndexed(t *testing.T) {
+	var unindexedKeys []string
+	err := databasetest.Open(t).Pool.QueryRow(t.Context(), `
+		SELECT array_agg(conname::text) FROM pg_constraint
+		WHERE contype = 'f' AND confrelid IN ('jobs'::regclass, 'uploads'::regclass)
+			AND NOT EXISTS (SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = conkey[1])`).Scan(&unindexedKeys)
+
+	if err != nil || len(unindexedKeys) > 0 {
+		t.Errorf("foreign keys without an index = %v, error = %v; expected none", unindexedKeys, err)
+	}
+}

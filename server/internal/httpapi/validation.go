@@ -1,17 +1,17 @@
 package httpapi
 
 import (
+	"bytes"
+	"encoding/json"
 	"errors"
-	"fmt"
+	"io"
+	"maps"
 	"net/http"
-	"strings"
+	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
-
-	"aaspaas/internal/apperr"
-	"aaspaas/internal/i18n"
 )
 
 const (
@@ -19,10 +19,14 @@ const (
 	maxImageBytes = 5 << 20
 )
 
-// validateRequest limits the size of the body and checks r against the schema of route.
+// validateRequest limits the size of the body, normalises r, and checks it against the schema of route.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
-	requestBody := route.Operation.RequestBody
-	isImageUpload := requestBody != nil && requestBody.Value.Content.Get("multipart/form-data") != nil
+	var bodyTypes openapi3.Content
+	if requestBody := route.Operation.RequestBody; requestBody != nil {
+		bodyTypes = requestBody.Value.Content
+	}
+	isImageUpload := bodyTypes["multipart/form-data"] != nil
+
 	maxBytes := int64(maxJSONBytes)
 	if isImageUpload {
 		maxBytes = maxImageBytes
@@ -31,6 +35,13 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 		return &http.MaxBytesError{Limit: maxBytes}
 	}
 	r.Body = http.MaxBytesReader(w, r.Body, maxBytes)
+
+	normalizeQuery(r, route.Operation.Parameters)
+	if jsonType := bodyTypes["application/json"]; jsonType != nil {
+		if err := normalizeJSONBody(r, jsonType.Schema.Value); err != nil {
+			return err
+		}
+	}
 
 	pathParams := map[string]string{}
 	for _, parameter := range route.Operation.Parameters {
@@ -44,58 +55,31 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	})
 }
 
-// writeRequestError reports a request that could not be read or that broke its schema.
-func writeRequestError(w http.ResponseWriter, r *http.Request, err error) {
-	WriteError(w, r, describeRequestError(err))
+// normalizeQuery removes the empty values of optional parameters, so that "?type=" equals no type.
+func normalizeQuery(r *http.Request, parameters openapi3.Parameters) {
+	query := r.URL.Query()
+	for name, values := range query {
+		if parameter := parameters.GetByInAndName(openapi3.ParameterInQuery, name); parameter == nil || !parameter.Required {
+			query[name] = slices.DeleteFunc(values, func(value string) bool { return value == "" })
+		}
+	}
+	r.URL.RawQuery = query.Encode()
 }
 
-func describeRequestError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+// normalizeJSONBody rewrites the body without null fields, and without fields that schema does not name.
+// encoding/json ignores the case of a name, so "Radius_Km" would otherwise reach a handler unvalidated.
+// It reads only the top level, because no request schema nests objects.
+func normalizeJSONBody(r *http.Request, schema *openapi3.Schema) error {
+	content, err := io.ReadAll(r.Body)
+	if err != nil {
 		return err
 	}
-	field := ""
-	if requestError, found := errors.AsType[*openapi3filter.RequestError](err); found && requestError.Parameter != nil {
-		field = requestError.Parameter.Name
+	var fields map[string]any
+	if json.Unmarshal(content, &fields) != nil || fields == nil {
+		return errors.New("body is not a JSON object")
 	}
-	if schemaError, found := errors.AsType[*openapi3.SchemaError](err); found {
-		if pointer := schemaError.JSONPointer(); field == "" && len(pointer) > 0 {
-			field = pointer[0]
-		}
-		return describeSchemaError(schemaError, field)
-	}
-	switch {
-	case field == "":
-		return apperr.Malformed("malformed_request")
-	case errors.Is(err, openapi3filter.ErrInvalidRequired):
-		return apperr.Required(field)
-	default:
-		return apperr.InvalidValue("value_invalid", field, nil)
-	}
-}
-
-func describeSchemaError(err *openapi3.SchemaError, field string) error {
-	schema := err.Schema
-	number, isNumber := err.Value.(float64)
-	switch rule := err.SchemaField; {
-	case rule == "required" || rule == "minLength":
-		return apperr.Required(field)
-	case rule == "minimum" && *schema.Min == 0:
-		return apperr.InvalidValue("value_negative", field, nil)
-	case rule == "minimum" || rule == "maximum":
-		limits := i18n.Params{"Min": i18n.FormatNumber(int(*schema.Min)), "Max": i18n.FormatNumber(int(*schema.Max))}
-		return apperr.InvalidValue("value_out_of_range", field, limits)
-	case rule == "maxLength":
-		return apperr.InvalidValue("text_too_long", field, i18n.Params{"Max": *schema.MaxLength})
-	case rule == "minItems":
-		return apperr.InvalidValue("too_few_items", field, i18n.Params{"Min": schema.MinItems})
-	case rule == "maxItems":
-		return apperr.InvalidValue("too_many_items", field, i18n.Params{"Max": *schema.MaxItems})
-	case rule == "enum":
-		options := strings.Join(mapSlice(schema.Enum, func(option any) string { return fmt.Sprint(option) }), ", ")
-		return apperr.InvalidValue("value_not_allowed", field, i18n.Params{"Options": options})
-	case isNumber && number != float64(int(number)) && schema.Type.Is(openapi3.TypeInteger):
-		return apperr.InvalidValue("value_not_whole", field, nil)
-	default:
-		return apperr.InvalidValue("value_invalid", field, nil)
-	}
+	maps.DeleteFunc(fields, func(name string, value any) bool { return value == nil || schema.Properties[name] == nil })
+	content, err = json.Marshal(fields)
+	r.Body, r.ContentLength = io.NopCloser(bytes.NewReader(content)), int64(len(content))
+	return err
 }

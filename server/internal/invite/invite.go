@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"aaspaas/internal/apperr"
+	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/company"
 	"aaspaas/internal/database"
@@ -57,13 +58,13 @@ func (s *Service) Send(ctx context.Context, recruiterID, jobID, seekerID uuid.UU
 	return invite, isNew, err
 }
 
-// lockSender returns a job of a verified company. It locks the company, so parallel invites cannot pass the limit.
+// lockSender returns a job of a verified company. It locks the recruiter, so parallel invites cannot pass the limit.
 func lockSender(ctx context.Context, tx *store.Queries, recruiterID, jobID uuid.UUID) (store.Job, error) {
-	sender, err := company.GetVerifiedForRecruiter(ctx, tx, recruiterID)
-	if err != nil {
+	if err := auth.LockAccount(ctx, tx, recruiterID); err != nil {
 		return store.Job{}, err
 	}
-	if _, err := company.Lock(ctx, tx, sender.ID); err != nil {
+	sender, err := company.GetVerifiedForRecruiter(ctx, tx, recruiterID)
+	if err != nil {
 		return store.Job{}, err
 	}
 	job, err := tx.GetCompanyJob(ctx, store.GetCompanyJobParams{ID: jobID, CompanyID: sender.ID})

@@ -74,7 +74,7 @@ func (c Changes) applyHome(profile *Profile) error {
 		profile.HomeLat, profile.HomeLng, profile.HomeLabel = &home.Lat, &home.Lng, nil
 	}
 	if c.HomeLabel != nil && profile.Home() != nil {
-		profile.HomeLabel = new(textinput.CleanLine(*c.HomeLabel))
+		profile.HomeLabel = textinput.NilIfEmpty(textinput.CleanLine(*c.HomeLabel))
 	}
 	return nil
 }

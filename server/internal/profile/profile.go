@@ -15,9 +15,6 @@ import (
 	"aaspaas/internal/store"
 )
 
-// DefaultRadiusKm is the radius of a seeker who has chosen none.
-const DefaultRadiusKm = 10
-
 // ErrMissing refuses a seeker who has not finished onboarding.
 var ErrMissing = apperr.NotFound("profile_missing")
 

@@ -10,6 +10,8 @@ import (
 	"aaspaas/internal/auth"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
+	"aaspaas/internal/gazetteer"
+	"aaspaas/internal/geo"
 	"aaspaas/internal/mail"
 	"aaspaas/internal/referral"
 	"aaspaas/internal/store"
@@ -20,6 +22,7 @@ import (
 type Service struct {
 	DB        *database.DB
 	Clock     clock.Clock
+	Gazetteer *gazetteer.Gazetteer
 	Referrals *referral.Service
 	Mail      *mail.Service
 }
@@ -43,7 +46,7 @@ func (s *Service) Save(ctx context.Context, userID uuid.UUID, values Changes, re
 		replacement := Profile{SeekerProfile: store.SeekerProfile{
 			UserID: userID, PhotoID: current.PhotoID, CreatedAt: current.CreatedAt,
 			ReferralCode: current.ReferralCode, ReferredBy: current.ReferredBy,
-			JobTypes: []string{}, RadiusKm: DefaultRadiusKm, TravelMode: store.TravelModeTwoWheeler,
+			JobTypes: []string{}, RadiusKm: geo.DefaultRadiusKm, TravelMode: store.TravelModeTwoWheeler,
 		}}
 		err = values.applyTo(&replacement)
 		return replacement, err
@@ -93,7 +96,7 @@ func (s *Service) edit(ctx context.Context, userID uuid.UUID, change func(*store
 	})
 }
 
-// write stores the profile that build returns, under the lock of its account.
+// write stores the profile that build returns, under the lock of its account. It labels a home that has no label.
 func (s *Service) write(ctx context.Context, userID uuid.UUID, build func(*store.Queries) (Profile, error)) (profile Profile, err error) {
 	err = s.DB.Transact(ctx, func(tx *store.Queries) error {
 		if err := auth.LockAccount(ctx, tx, userID); err != nil {
@@ -101,6 +104,9 @@ func (s *Service) write(ctx context.Context, userID uuid.UUID, build func(*store
 		}
 		if profile, err = build(tx); err != nil {
 			return err
+		}
+		if home := profile.Home(); home != nil && profile.HomeLabel == nil {
+			profile.HomeLabel = new(s.Gazetteer.Reverse(*home).Label)
 		}
 		if err := tx.UpsertProfile(ctx, toUpsertParams(profile)); err != nil {
 			return fmt.Errorf("upsert profile: %w", err)

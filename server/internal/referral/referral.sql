@@ -1,9 +1,10 @@
 -- name: ReserveReferralCode :execrows
 INSERT INTO issued_referral_codes (code) VALUES (@code) ON CONFLICT DO NOTHING;
 
--- The lock keeps the profile of the referrer from being deleted before the referral is stored.
+-- The lock keeps the referrer from being deleted before the referral is stored.
 -- name: GetReferrerByCode :one
-SELECT user_id FROM seeker_profiles WHERE referral_code = @code FOR KEY SHARE;
+SELECT u.id FROM seeker_profiles p JOIN users u ON u.id = p.user_id
+WHERE p.referral_code = @code AND u.deleted_at IS NULL FOR KEY SHARE OF u;
 
 -- name: HasBeenReferee :one
 SELECT EXISTS (SELECT 1 FROM referrals WHERE referee_phone_hash = @phone_hash);
@@ -16,12 +17,14 @@ VALUES (@referrer_id, @referee_id, @phone_hash, @reward_inr, @now);
 UPDATE referrals SET status = 'qualified', reward_at = @reward_at::timestamptz
 WHERE referee_id = @referee_id AND status = 'joined';
 
--- name: MarkNextDueReferralRewarded :one
-UPDATE referrals SET status = 'rewarded'
-WHERE id = (
-    SELECT due.id FROM referrals due WHERE due.status = 'qualified' AND due.reward_at <= @now::timestamptz
-    ORDER BY due.reward_at LIMIT 1 FOR UPDATE
-)
+-- name: ListDueReferralIDs :many
+SELECT id FROM referrals WHERE status = 'qualified' AND reward_at <= @now::timestamptz ORDER BY reward_at LIMIT 1000;
+
+-- name: LockReferrerAgainstDeletion :exec
+SELECT 1 FROM referrals r JOIN users u ON u.id = r.referrer_id WHERE r.id = @referral_id FOR KEY SHARE OF u;
+
+-- name: MarkReferralRewarded :one
+UPDATE referrals SET status = 'rewarded' WHERE id = @id AND status = 'qualified' AND reward_at <= @now::timestamptz
 RETURNING *;
 
 -- name: VoidReferral :execrows
