@@ -42,7 +42,7 @@ const workletsPlugin: Plugin = {
   name: 'worklets',
   async transform(code, id) {
     if (
-      id.includes('node_modules') ||
+      !id.startsWith(resolvePath('../../src/')) ||
       !/react-native-(reanimated|gesture-handler)/.test(code)
     ) {
       return null;
@@ -63,7 +63,6 @@ export default defineConfig(({ mode }) => {
   };
   return {
     root: resolvePath('.'),
-    cacheDir: resolvePath('../../build/vite'),
     clearScreen: false,
     define,
     plugins: [imageRequirePlugin, workletsPlugin],
