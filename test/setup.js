@@ -6,6 +6,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // Cache expiry timers last for days, and would keep Jest from exiting.

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -19,11 +20,12 @@ export function Field({
   isOptional,
   hint,
   error,
+  ref,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <Column gap="sm">
+    <View ref={ref} style={styles.field}>
       <Text variant="label">
         {label}
         {isOptional && (
@@ -37,11 +39,18 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 export function ErrorMessage({ message }: { message?: string }) {
+  useEffect(() => {
+    // iOS ignores aria-live.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
@@ -62,6 +71,7 @@ export function ErrorMessage({ message }: { message?: string }) {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   error: { alignItems: 'flex-start' },
   message: { flexShrink: 1 },
 });

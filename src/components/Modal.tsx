@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
 import NativeModal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, spacing, useTheme } from '../theme';
 
@@ -28,14 +31,19 @@ export function Modal({
 }: ModalProps & { position: 'bottom' | 'center' }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : durationsMs.medium;
+  // On iOS, onModalHide fires before the view controller is dismissed. Android has no onDismiss.
+  const hiddenEventName = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
   return (
     <NativeModal
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [hiddenEventName]: () => onHidden?.() }}
+      // A KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+      onModalWillShow={Keyboard.dismiss}
       animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
@@ -52,6 +60,7 @@ export function Modal({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         style={styles[position]}
       >

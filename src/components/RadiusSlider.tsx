@@ -20,8 +20,9 @@ export function RadiusSlider({ value, onChange }: RadiusSliderProps) {
   return (
     <View>
       <Slider
-        aria-label={t('pickers:radius.label')}
-        aria-valuetext={t('common:km', { distance: value })}
+        // The library hands its props to a native view, which knows no aria-* names.
+        accessibilityLabel={t('pickers:radius.label')}
+        accessibilityValue={{ text: t('common:km', { distance: value }) }}
         value={value}
         onValueChange={onChange}
         minimumValue={minimum}

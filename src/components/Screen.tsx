@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   type ScrollViewProps,
   StatusBar,
   View,
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, spacing, useTheme } from '../theme';
 import { type BannerQuery, ConnectionBanner } from './ConnectionBanner';
+import { KeyboardScrollView } from './KeyboardScrollView';
 
 interface ScreenProps {
   /** Pads itself for the status bar, as ScreenHeader does. */
@@ -59,8 +59,14 @@ export function ScreenFrame({
   const styles = useStyles();
   const { scheme } = useTheme();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the padding for it may go under the keyboard.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {isFocused && (
         <StatusBar
           barStyle={
@@ -90,8 +96,7 @@ export function ScrollContent({
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       contentContainerStyle={[
         isForm ? styles.form : styles.list,
         { paddingBottom },
@@ -114,13 +119,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   list: {
-    flexGrow: 1,
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
   form: {
-    flexGrow: 1,
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { Modal, type ModalProps } from './Modal';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -35,12 +36,9 @@ export function Sheet({ title, footer, children, ...modalProps }: SheetProps) {
             onPress={modalProps.onClose}
           />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <KeyboardScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </KeyboardScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Modal>

@@ -23,12 +23,15 @@ export function Text({
   color = 'text',
   isCentered,
   style,
+  'aria-live': liveRegion,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <NativeText
+      // Unlike View, React Native's Text does not translate aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign }, style]}
       {...props}

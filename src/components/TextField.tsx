@@ -11,6 +11,7 @@ import {
   useTheme,
 } from '../theme';
 import { Field, type FieldProps } from './Field';
+import { useFocusTracking } from './KeyboardScrollView';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface TextFieldProps
@@ -35,8 +36,15 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const tracking = useFocusTracking();
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
+    <Field
+      ref={tracking.fieldRef}
+      label={label}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+    >
       <View style={styles.box}>
         {prefix ? (
           <View style={styles.prefix}>
@@ -52,10 +60,12 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={event => {
             setIsFocused(true);
+            tracking.onFocus();
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            tracking.onBlur();
             onBlur?.(event);
           }}
           {...inputProps}

@@ -15,14 +15,18 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { SeekerOnboardingScreen } from '../screens/onboarding/SeekerOnboardingScreen';
 import { useTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
-import { renderProfileScreens } from './profileScreens';
 import { renderEmployerScreens } from './employerScreens';
+import { renderProfileScreens } from './profileScreens';
 import { RootStack } from './RootStack';
 import { renderSeekerScreens } from './seekerScreens';
-import { renderWalletScreens } from './walletScreens';
 import { renderArticleScreen, renderSettingsScreens } from './settingsScreens';
+import { renderWalletScreens } from './walletScreens';
 
-const screenOptions = { headerShown: false };
+const screenOptions = {
+  headerShown: false,
+  // From iOS 26, any swipe to the right would go back, also one that starts on a slider or a map.
+  fullScreenGestureEnabled: false,
+};
 
 export function RootNavigator() {
   const { token } = useSession();

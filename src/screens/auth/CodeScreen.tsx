@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { useRequestOtp, useVerifyOtp } from '../../api/account';
-import { getErrorMessage } from '../../api/errors';
+import { ApiError, getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/Field';
 import { IconTile } from '../../components/IconTile';
@@ -26,18 +26,37 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
   const [code, setCode] = useState('');
   const verifyOtp = useVerifyOtp();
 
+  function clearCode() {
+    input.current?.clear();
+    setCode('');
+  }
+
+  function verifyCode(fullCode: string) {
+    verifyOtp.mutate(
+      { phone, code: fullCode },
+      {
+        // After a lost connection, the same code can be sent again.
+        onError: error => error instanceof ApiError && clearCode(),
+      },
+    );
+  }
+
   function changeCode(newCode: string) {
+    // A seventh digit is dropped, and must not use up an attempt with the same six.
+    if (newCode === code) {
+      return;
+    }
     setCode(newCode);
     if (newCode.length === CODE_LENGTH) {
-      verifyOtp.mutate({ phone, code: newCode });
+      verifyCode(newCode);
     } else {
       verifyOtp.reset();
     }
   }
 
-  function clearCode() {
-    input.current?.clear();
-    changeCode('');
+  function restartEntry() {
+    clearCode();
+    verifyOtp.reset();
   }
 
   return (
@@ -48,7 +67,7 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
           label={t('auth:code.submit')}
           isBusy={verifyOtp.isPending}
           isDisabled={code.length < CODE_LENGTH}
-          onPress={() => verifyOtp.mutate({ phone, code })}
+          onPress={() => verifyCode(code)}
         />
       }
     >
@@ -75,7 +94,7 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
         <Column gap="sm">
           <CodeInput
             ref={input}
-            hasError={verifyOtp.isError}
+            hasError={verifyOtp.error instanceof ApiError}
             onChange={changeCode}
           />
           {verifyOtp.isError && (
@@ -84,7 +103,7 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
           <ResendButton
             phone={phone}
             delaySeconds={resendAfterSeconds}
-            onResent={clearCode}
+            onResent={restartEntry}
           />
         </Column>
       </ScrollContent>

@@ -1,13 +1,15 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequestOtp } from '../../api/account';
+import { hasErrorCode } from '../../api/errors';
 import { limits } from '../../api/limits';
 import { ErrorMessage } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
+import { KeyboardScrollView } from '../../components/KeyboardScrollView';
 import { ScreenFrame } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -24,24 +26,29 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const form = useForm({ defaultValues: { phone: '' } });
   const requestOtp = useRequestOtp();
 
-  const submit = form.handleSubmit(({ phone }) =>
+  const submit = form.handleSubmit(({ phone }) => {
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     requestOtp.mutate(phone, {
       onSuccess: challenge =>
         navigation.navigate('Code', {
           phone: challenge.phone,
           resendAfterSeconds: challenge.resend_after_seconds,
         }),
-      onError: error => setServerError(form, error),
-    }),
-  );
+      onError(error) {
+        // The number has a code already, as after a lost response or a restart of the app.
+        if (hasErrorCode(error, 'otp_resend_too_soon')) {
+          navigation.navigate('Code', { phone, resendAfterSeconds: 0 });
+        } else {
+          setServerError(form, error);
+        }
+      },
+    });
+  });
 
   return (
     <ScreenFrame hasColoredHeader>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        bounces={false}
-        contentContainerStyle={styles.content}
-      >
+      <KeyboardScrollView bounces={false}>
         <WelcomeHero />
         <Column
           gap="lg"
@@ -82,13 +89,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             <LegalLinks />
           </Column>
         </Column>
-      </ScrollView>
+      </KeyboardScrollView>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   form: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
   trust: { justifyContent: 'center' },
   trustText: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders/account';
 import { fillField } from '../../../test/controls';
-import { refuse } from '../../../test/fakeApi';
+import { listBodies, refuse } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/render';
 
 const challenge = { phone: '+919100000001', resend_after_seconds: 30 };
@@ -70,4 +70,57 @@ test('a 401 returns to Welcome and clears the account from the phone', async () 
   expect(await screen.findByText('Work close to home')).toBeOnTheScreen();
   expect(await services.tokenStore.getToken()).toBeNull();
   expect(await services.storage.getAllKeys()).toEqual(['language']);
+});
+
+test('opens code entry when the number has just been sent a code', async () => {
+  renderApp({
+    token: null,
+    routes: {
+      'POST /auth/otp/request': refuse(
+        429,
+        'Wait 20 s.',
+        undefined,
+        'otp_resend_too_soon',
+      ),
+    },
+  });
+
+  await requestCode('9100000001');
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('empties the boxes after a wrong code', async () => {
+  renderApp({
+    token: null,
+    routes: {
+      'POST /auth/otp/request': challenge,
+      'POST /auth/otp/verify': refuse(422, 'That code is not right.'),
+    },
+  });
+  await requestCode('9100000001');
+
+  await fillField('6-digit code', '000000');
+
+  expect(await screen.findByText('That code is not right.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('a seventh digit does not send the code again', async () => {
+  const { requests } = renderApp({
+    token: null,
+    routes: {
+      'POST /auth/otp/request': challenge,
+      'POST /auth/otp/verify': () =>
+        Promise.reject(new TypeError('connection reset')),
+    },
+  });
+  await requestCode('9100000001');
+  await fillField('6-digit code', '123456');
+  await screen.findByText(/could not connect/);
+
+  await fillField('6-digit code', '1234567');
+  await screen.findByText(/could not connect/);
+
+  expect(listBodies(requests, 'POST /auth/otp/verify')).toHaveLength(1);
 });

@@ -72,7 +72,12 @@ export function MapLayout({
         <SaveJobButton isRaised job={job} />
         {job.status === 'open' && <ShareJobButton detail={detail} />}
       </Row>
-      <Animated.ScrollView onScroll={trackScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView
+        onScroll={trackScroll}
+        scrollEventThrottle={16}
+        // Touches in a sheet pass through this view, which would spend the first one on closing the keyboard.
+        keyboardShouldPersistTaps="handled"
+      >
         <CommuteMap
           home={getHome(profile)}
           captions={{
