@@ -23,7 +23,7 @@ export function listDefects(): string[] {
   return [...smallControls, ...untranslatedTexts];
 }
 
-/** Resolves once the document has not changed for durationMs. */
+/** Resolves once no element has been added or removed for durationMs. */
 export function waitForStableDocument(durationMs: number): Promise<void> {
   return new Promise(resolve => {
     const observer = new MutationObserver(restartTimer);
@@ -35,7 +35,6 @@ export function waitForStableDocument(durationMs: number): Promise<void> {
     observer.observe(document, {
       subtree: true,
       childList: true,
-      attributes: true,
     });
     restartTimer();
   });

@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { createStylesHook, radius, shadows, spacing, useTheme } from '../theme';
+import {
+  createStylesHook,
+  radius,
+  shadows,
+  spacing,
+  useIsSmallScreen,
+  useTheme,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -32,10 +39,11 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const size = Math.min(220, useWindowDimensions().height * 0.24);
+  const isSmallScreen = useIsSmallScreen();
+  const size = isSmallScreen ? 120 : 200;
   const centre = { cx: size / 2, cy: size / 2 };
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isSmallScreen && styles.compact]}>
       <View
         aria-hidden
         style={[styles.illustration, { width: size, height: size }]}
@@ -72,7 +80,11 @@ export function EmptyState({
           ))}
       </View>
       <Column gap="sm">
-        <Text role="heading" variant="title" isCentered>
+        <Text
+          role="heading"
+          variant={isSmallScreen ? 'section' : 'title'}
+          isCentered
+        >
           {title}
         </Text>
         {message ? (
@@ -93,6 +105,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.xl,
     padding: spacing.lg,
   },
+  compact: { gap: spacing.md, paddingVertical: 0 },
   illustration: {
     alignSelf: 'center',
     alignItems: 'center',

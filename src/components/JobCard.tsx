@@ -86,23 +86,25 @@ function CommuteStrip({ job }: { job: JobCardContent }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.commute}>
-      <Icon name="map-marker" size={16} color="onTint" />
-      {job.distance_km !== undefined && (
-        <Text variant="metaStrong" color="onTint">
-          {t('common:km', { distance: job.distance_km.toFixed(1) })}
+    <Row isWrapping gap="xs" style={styles.commute}>
+      <Row gap="xs" style={styles.location}>
+        <Icon name="map-marker" size={16} color="onTint" />
+        {job.distance_km !== undefined && (
+          <Text variant="metaStrong" color="onTint">
+            {t('common:km', { distance: job.distance_km.toFixed(1) })}
+          </Text>
+        )}
+        <Text
+          variant="meta"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.locality}
+        >
+          {getLocality(job.location_label)}
         </Text>
-      )}
-      <Text
-        variant="meta"
-        color="textSecondary"
-        numberOfLines={1}
-        style={styles.locality}
-      >
-        {getLocality(job.location_label)}
-      </Text>
+      </Row>{' '}
       {job.commute && (
-        <>
+        <Row gap="xs">
           <Icon
             name={travelModeIcons[job.commute.travel_mode]}
             size={16}
@@ -111,7 +113,7 @@ function CommuteStrip({ job }: { job: JobCardContent }) {
           <Text variant="metaStrong" color="onTint">
             {t('jobs:card.minutes', { minutes: job.commute.minutes })}
           </Text>
-        </>
+        </Row>
       )}
     </Row>
   );
@@ -165,6 +167,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.tint,
   },
+  // With large text, the minutes move to a second line before the locality becomes unreadable.
+  location: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   locality: { flex: 1 },
   besideAction: { marginRight: sizes.touchTarget - spacing.sm },
   action: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },

@@ -10,6 +10,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook, radius, shadows, sizes, spacing } from '../theme';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 export function createTabOptions(
   title: string,
@@ -56,6 +57,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },
       ]}
     >
+      <TabBarBackdrop />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } =
@@ -93,13 +95,14 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   anchor: {
     position: 'absolute',
-    left: 10,
-    right: 10,
+    left: 0,
+    right: 0,
     bottom: 0,
     pointerEvents: 'box-none',
   },
   bar: {
     minHeight: sizes.tabBar,
+    marginHorizontal: 10,
     flexDirection: 'row',
     borderRadius: radius.tabBar,
     borderWidth: 1,

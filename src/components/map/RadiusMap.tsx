@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { MapCircle } from '../../services/map';
-import { radius } from '../../theme';
+import { radius, useIsSmallScreen } from '../../theme';
 import { AppMap } from './AppMap';
 import { getCircleBounds } from './camera';
 import { type PinKind, pinMarkers } from './markers';
@@ -20,6 +20,7 @@ export function RadiusMap({
   style,
 }: RadiusMapProps) {
   const { t } = useTranslation();
+  const height = useIsSmallScreen() ? 140 : 212;
   const circle = { center, radiusKm };
   const PinMarker = pinMarkers[kind];
   return (
@@ -34,11 +35,11 @@ export function RadiusMap({
           content: <PinMarker />,
         },
       ]}
-      style={[styles.map, style]}
+      style={[styles.map, { height }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 212, borderRadius: radius.card },
+  map: { borderRadius: radius.card },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../components/Notice';
 import { EmailField, NameField } from './form/ContactFields';
 import { HomeField } from './form/HomeField';
 import { TravelFields } from './form/TravelFields';
@@ -19,6 +20,7 @@ export function EditHomeScreen() {
       fieldNames={['home_lat', 'home_lng', 'home_label']}
     >
       <HomeField />
+      <Notice icon="shield-lock-outline" message={t('onboarding:home.body')} />
     </ProfileEditor>
   );
 }
@@ -40,6 +42,7 @@ export function EditSkillsScreen() {
   return (
     <ProfileEditor title={t('profile:skills.title')} fieldNames={['skills']}>
       <SkillsField />
+      <Notice icon="lightbulb-outline" message={t('profile:skills.purpose')} />
     </ProfileEditor>
   );
 }
@@ -52,6 +55,10 @@ export function EditExperienceScreen() {
       fieldNames={['experience_years']}
     >
       <ExperienceField />
+      <Notice
+        icon="lightbulb-outline"
+        message={t('profile:experience.purpose')}
+      />
     </ProfileEditor>
   );
 }
@@ -65,6 +72,7 @@ export function EditSalaryScreen() {
     >
       <SalaryField />
       <JobTypesField />
+      <Notice icon="lightbulb-outline" message={t('profile:salary.purpose')} />
     </ProfileEditor>
   );
 }
@@ -78,6 +86,10 @@ export function EditContactScreen() {
     >
       <NameField />
       <EmailField />
+      <Notice
+        icon="shield-lock-outline"
+        message={t('profile:contact.purpose')}
+      />
     </ProfileEditor>
   );
 }

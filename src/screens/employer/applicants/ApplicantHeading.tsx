@@ -23,10 +23,10 @@ export function ApplicantHeading({
         <Avatar
           name={applicant?.name ?? ''}
           imagePath={applicant?.photo_url}
-          size={64}
+          size={56}
         />
         <Column isFlexible>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="section">
             {getApplicantName(t, application)}
           </Text>
           {applicant?.phone ? (
@@ -35,7 +35,7 @@ export function ApplicantHeading({
             </Text>
           ) : null}
         </Column>
-        <MatchRing percent={application.match_pct} size={58} />
+        <MatchRing percent={application.match_pct} />
       </Row>
       <Row isWrapping>
         <DistanceBadge distanceKm={application.distance_km} />

@@ -117,9 +117,13 @@ function Slot({ label, caption, isSelected, onPress, style }: SlotProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   days: { marginHorizontal: -spacing.xl },
   daysContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-  day: { minWidth: 72, paddingVertical: spacing.sm },
+  day: {
+    minWidth: 72,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   times: { gap: 6 },
-  time: { minWidth: '23.5%' },
+  time: { minWidth: '23.5%', flexGrow: 1, maxWidth: '32%' },
   slot: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',

@@ -50,7 +50,7 @@ export function CompanyJobCard({
             <Text variant="cardTitle" numberOfLines={2}>
               {job.title}
             </Text>
-            <Text variant="meta" color="textSecondary">
+            <Text variant="meta" color="textSecondary" numberOfLines={2}>
               {getLocality(job.location_label)} · {detail}
             </Text>
           </Column>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Company } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing } from '../../../theme';
@@ -20,11 +21,15 @@ export function DashboardHeader({ company }: { company?: Company }) {
       style={[styles.header, { paddingTop: insets.top + spacing.md }]}
     >
       <Row gap="md">
-        <Avatar
-          name={company?.name ?? ''}
-          imagePath={company?.logo_url}
-          shape="square"
-        />
+        {company ? (
+          <Avatar
+            name={company.name}
+            imagePath={company.logo_url}
+            shape="square"
+          />
+        ) : (
+          <IconTile icon="office-building-outline" size={44} />
+        )}
         <Column isFlexible>
           <Row gap="xs">
             <Text
@@ -34,7 +39,7 @@ export function DashboardHeader({ company }: { company?: Company }) {
               numberOfLines={1}
               style={styles.name}
             >
-              {company?.name}
+              {company?.name ?? t('common:tab.jobs')}
             </Text>
             {company?.status === 'verified' && (
               <View

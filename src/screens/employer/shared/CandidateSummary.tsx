@@ -50,7 +50,7 @@ export function CandidateSummary({
         </Column>
         <MatchRing percent={matchPct} />
       </Row>
-      <Row isWrapping isSpread gap="xs">
+      <Row isWrapping gap="xs">
         <Row gap="xs" style={styles.facts}>
           <View>
             <DistanceBadge distanceKm={distanceKm} />
@@ -89,5 +89,5 @@ export function DistanceBadge({ distanceKm }: { distanceKm: number }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexShrink: 1 },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
 });

@@ -9,7 +9,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { OfflineReason, WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
-import { createStylesHook, radius, sizes } from '../../../theme';
+import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { WithdrawButton } from './WithdrawButton';
 
 /** The footer of Job Detail: Apply, or the state of the application with Withdraw. */
@@ -77,8 +77,9 @@ function AppliedBar({ applicationId }: { applicationId: string }) {
 
 const useStyles = createStylesHook(({ tones }) => ({
   status: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.button,
+    paddingHorizontal: spacing.xl,
     justifyContent: 'center',
     borderRadius: radius.control,
     backgroundColor: tones.success.fill,

@@ -11,7 +11,13 @@ import { NotificationBell } from '../../../components/NotificationBell';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { createStylesHook, radius, sizes, spacing } from '../../../theme';
+import {
+  createStylesHook,
+  radius,
+  sizes,
+  spacing,
+  useIsSmallScreen,
+} from '../../../theme';
 import { getLocalityAndCity } from '../../../utils/placeLabel';
 
 interface FeedHeaderProps {
@@ -25,6 +31,7 @@ export function FeedHeader({ profile, children }: FeedHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const localityAndCity = getLocalityAndCity(profile?.home_label ?? '');
 
   function openSavedJobs() {
@@ -45,9 +52,11 @@ export function FeedHeader({ profile, children }: FeedHeaderProps) {
           onPress={() => navigation.navigate('EditHome')}
           style={styles.home}
         >
-          <View style={styles.homeIcon}>
-            <Icon name="home-map-marker" color="onPrimary" />
-          </View>
+          {!isSmallScreen && (
+            <View style={styles.homeIcon}>
+              <Icon name="home-map-marker" color="onPrimary" />
+            </View>
+          )}
           <Column isFlexible>
             <Row gap="xs">
               <Text

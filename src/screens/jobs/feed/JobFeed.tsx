@@ -35,6 +35,7 @@ export function JobFeed({ profile, home }: JobFeedProps) {
   const feed = useJobFeed({ ...area, ...search });
   const totalCount = feed.data?.pages[0].total_count;
   const isLoaded = totalCount !== undefined;
+  const isMapVisible = view === 'map' && totalCount !== 0;
 
   useEffect(() => {
     if (isLoaded) {
@@ -46,7 +47,7 @@ export function JobFeed({ profile, home }: JobFeedProps) {
     if (!isLoaded && feed.isPaused && previousSearch) {
       return <OfflineSearch onGoBack={() => setSearch(previousSearch)} />;
     }
-    if (view === 'map' && totalCount !== 0) {
+    if (isMapVisible) {
       return <JobMap area={area} filters={filters} />;
     }
     return (
@@ -92,7 +93,9 @@ export function JobFeed({ profile, home }: JobFeedProps) {
           onViewChange={setView}
         />
       )}
-      <ActiveFilters filters={filters} onChange={updateSearch} />
+      {!isMapVisible && (
+        <ActiveFilters filters={filters} onChange={updateSearch} />
+      )}
       {renderResults()}
       <FilterSheet
         isVisible={isFilterSheetVisible}
