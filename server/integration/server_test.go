@@ -35,10 +35,15 @@ type testServer struct {
 	phoneCount atomic.Int64
 }
 
+// serverSlots keeps the tests below the 100 connections that PostgreSQL allows by default, on any number of cores.
+var serverSlots = make(chan struct{}, 4)
+
 // startServer marks the test parallel and starts a server. Each of overrides holds environment variables.
 func startServer(t *testing.T, overrides ...map[string]string) *testServer {
 	t.Helper()
 	t.Parallel()
+	serverSlots <- struct{}{}
+	t.Cleanup(func() { <-serverSlots })
 	environment := map[string]string{
 		"DATABASE_URL":             databasetest.CreateURL(t),
 		"DATABASE_MAX_CONNECTIONS": "6",

@@ -22,6 +22,7 @@ const (
 	KindTooLarge
 	KindRateLimited
 	KindUnavailable
+	KindInternal
 )
 
 // Error is a refusal. Its message is the translation of "error.<Code>".

@@ -24,7 +24,7 @@ func TestParseOtpCodeMatchesTheSharedCases(t *testing.T) {
 }
 
 func TestParsePhoneAcceptsEveryMobileNumberWithEveryPrefix(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		digits := rapid.StringMatching(`[6-9][0-9]{9}`).Draw(t, "digits")
 		prefix := rapid.SampledFrom([]string{"", "0", "91", "+91 ", "0091-"}).Draw(t, "prefix")
 

@@ -22,7 +22,7 @@ func TestParseGSTINNamesTheCause(t *testing.T) {
 }
 
 func TestParseGSTINRefusesEverySingleCharacterError(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		prefix := rapid.StringMatching(`[0-9]{2}[A-Z]{5}[0-9]{4}[A-Z][1-9]Z`).Draw(t, "prefix")
 		gstin := prefix + string(computeCheckCharacter(prefix))
 		mistyped := []byte(gstin)

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"net/url"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -58,14 +60,33 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(settings.TokenKey) < minKeyLength || len(settings.DataKey) < minKeyLength {
-		return Config{}, fmt.Errorf("TOKEN_KEY and DATA_KEY must each have at least %d bytes", minKeyLength)
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
+	return settings, settings.validate()
+}
+
+func (c Config) validate() error {
+	var errs []error
+	if address, err := url.Parse(c.PublicURL); err != nil || address.Scheme == "" || address.Host == "" {
+		errs = append(errs, fmt.Errorf("PUBLIC_URL is %q; expected an absolute URL such as https://example.in", c.PublicURL))
 	}
-	if !settings.RunAPI && !settings.RunWorker {
-		return Config{}, errors.New("RUN_API and RUN_WORKER must not both be false")
+	if len(c.TokenKey) < minKeyLength || len(c.DataKey) < minKeyLength {
+		errs = append(errs, fmt.Errorf("TOKEN_KEY and DATA_KEY must each have at least %d bytes", minKeyLength))
 	}
-	if settings.SweepInterval < minSweepInterval {
-		return Config{}, fmt.Errorf("SWEEP_INTERVAL must be at least %s", minSweepInterval)
+	if !c.RunAPI && !c.RunWorker {
+		errs = append(errs, errors.New("RUN_API and RUN_WORKER must not both be false"))
 	}
-	return settings, nil
+	if c.SweepInterval < minSweepInterval {
+		errs = append(errs, fmt.Errorf("SWEEP_INTERVAL must be at least %s", minSweepInterval))
+	}
+	for name, limit := range map[string]int{
+		"DATABASE_MAX_CONNECTIONS":        int(c.DatabaseMaxConnections),
+		"OTPS_PER_ADDRESS_PER_HOUR":       c.OtpsPerAddressPerHour,
+		"REQUESTS_PER_ADDRESS_PER_MINUTE": c.RequestsPerAddressPerMinute,
+		"REQUESTS_PER_USER_PER_MINUTE":    c.RequestsPerUserPerMinute,
+	} {
+		if limit < 1 {
+			errs = append(errs, fmt.Errorf("%s is %d; expected at least 1", name, limit))
+		}
+	}
+	return errors.Join(errs...)
 }

@@ -7,6 +7,7 @@ import (
 	"pgregory.net/rapid"
 
 	"aaspaas/internal/geo"
+	"aaspaas/internal/testcases"
 )
 
 var pune = geo.Bounds{South: 18.4, West: 73.7, North: 18.65, East: 74}
@@ -44,7 +45,7 @@ func TestReverseNamesSmallTown(t *testing.T) {
 
 func TestReverseNamesAndKeepsAnyPointInIndia(t *testing.T) {
 	gazetteer := mustLoad(t)
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		point := geo.Point{
 			Lat: rapid.Float64Range(geo.India.South, geo.India.North).Draw(t, "lat"),
 			Lng: rapid.Float64Range(geo.India.West, geo.India.East).Draw(t, "lng"),

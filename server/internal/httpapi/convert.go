@@ -27,14 +27,6 @@ func valueOr[Value any](pointer *Value, fallback Value) Value {
 	return *pointer
 }
 
-func nilIfZero[Value comparable](value Value) *Value {
-	var zero Value
-	if value == zero {
-		return nil
-	}
-	return &value
-}
-
 func toPageRequest(cursor *string, limit *int) paging.Request {
 	return paging.Request{Cursor: valueOr(cursor, ""), Limit: valueOr(limit, paging.DefaultLimit)}
 }

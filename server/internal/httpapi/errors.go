@@ -4,13 +4,13 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"log/slog"
 	"net/http"
 
 	"aaspaas/internal/api"
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/database"
 	"aaspaas/internal/i18n"
+	"aaspaas/internal/textinput"
 )
 
 // WriteError sends a refusal with its message. It logs any other error and sends a 500 without detail.
@@ -21,16 +21,9 @@ func WriteError(w http.ResponseWriter, r *http.Request, err error) {
 	if database.IsDeletedUser(err) {
 		err = apperr.Unauthenticated("session_invalid")
 	}
-	language := i18n.FromContext(r.Context())
-	if refusal, isRefusal := errors.AsType[*apperr.Error](err); isRefusal {
-		body := api.Error{Code: refusal.Code, Message: refusal.Localize(language), Field: nilIfZero(refusal.Field)}
-		WriteJSON(w, refusal.HTTPStatus(), body)
-		return
-	}
-	if r.Context().Err() == nil {
-		slog.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
-	}
-	WriteJSON(w, http.StatusInternalServerError, api.Error{Code: "internal", Message: i18n.Translate(language, "error.internal", nil)})
+	refusal := apperr.Describe(r, err)
+	message := refusal.Localize(i18n.FromContext(r.Context()))
+	WriteJSON(w, refusal.HTTPStatus(), api.Error{Code: refusal.Code, Message: message, Field: textinput.NilIfEmpty(refusal.Field)})
 }
 
 // WriteJSON sends body with the given status.

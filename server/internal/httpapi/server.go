@@ -35,8 +35,6 @@ import (
 
 // Server implements the generated interface, in one file per resource.
 type Server struct {
-	api.StrictServerInterface
-
 	Config        config.Config
 	DB            *database.DB
 	Limiter       *ratelimit.Limiter

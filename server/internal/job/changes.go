@@ -7,6 +7,7 @@ import (
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/company"
 	"aaspaas/internal/geo"
+	"aaspaas/internal/patch"
 	"aaspaas/internal/skill"
 	"aaspaas/internal/store"
 	"aaspaas/internal/textinput"
@@ -35,7 +36,7 @@ func newDraft(owner company.Company) store.Job {
 // applyChanges returns job with changes cleaned and applied, or the first rule that the result breaks.
 func (s *Service) applyChanges(job store.Job, owner company.Company, changes Changes, now time.Time) (store.Job, error) {
 	previousStatus := job.Status
-	assign(&job.Status, changes.Status)
+	patch.Assign(&job.Status, changes.Status)
 	if err := checkStatusChange(previousStatus, job.Status); err != nil {
 		return store.Job{}, err
 	}
@@ -77,11 +78,11 @@ func applyContent(job *store.Job, changes Changes) {
 	if changes.Perks != nil {
 		job.Perks = normalizePerks(*changes.Perks)
 	}
-	assign(&job.MinExperience, changes.MinExperience)
-	assign(&job.Openings, changes.Openings)
-	assign(&job.JobType, changes.JobType)
-	assign(&job.SalaryMin, changes.SalaryMin)
-	assign(&job.SalaryMax, changes.SalaryMax)
+	patch.Assign(&job.MinExperience, changes.MinExperience)
+	patch.Assign(&job.Openings, changes.Openings)
+	patch.Assign(&job.JobType, changes.JobType)
+	patch.Assign(&job.SalaryMin, changes.SalaryMin)
+	patch.Assign(&job.SalaryMax, changes.SalaryMax)
 	// One figure alone is a fixed salary.
 	job.SalaryMin, job.SalaryMax = cmp.Or(job.SalaryMin, job.SalaryMax), cmp.Or(job.SalaryMax, job.SalaryMin)
 }
@@ -125,10 +126,4 @@ func checkContent(job store.Job) error {
 		return apperr.Invalid("job_needs_salary", "salary_min")
 	}
 	return nil
-}
-
-func assign[Value any](target, value *Value) {
-	if value != nil {
-		*target = *value
-	}
 }

@@ -8,6 +8,7 @@ import (
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/geo"
 	"aaspaas/internal/i18n"
+	"aaspaas/internal/patch"
 	"aaspaas/internal/skill"
 	"aaspaas/internal/store"
 	"aaspaas/internal/textinput"
@@ -31,11 +32,11 @@ type Changes struct {
 }
 
 func (c Changes) applyTo(profile *Profile) (err error) {
-	assignIfSet(&profile.ExperienceYears, c.ExperienceYears)
-	assignIfSet(&profile.ExpectedSalary, c.ExpectedSalary)
-	assignIfSet(&profile.RadiusKm, c.RadiusKm)
-	assignIfSet(&profile.Discoverable, c.Discoverable)
-	assignIfSet(&profile.TravelMode, c.TravelMode)
+	patch.Assign(&profile.ExperienceYears, c.ExperienceYears)
+	patch.Assign(&profile.ExpectedSalary, c.ExpectedSalary)
+	patch.Assign(&profile.RadiusKm, c.RadiusKm)
+	patch.Assign(&profile.Discoverable, c.Discoverable)
+	patch.Assign(&profile.TravelMode, c.TravelMode)
 	if c.JobTypes != nil {
 		profile.JobTypes = slices.Clone(*c.JobTypes)
 		slices.Sort(profile.JobTypes)
@@ -77,12 +78,6 @@ func (c Changes) applyHome(profile *Profile) error {
 		profile.HomeLabel = textinput.NilIfEmpty(textinput.CleanLine(*c.HomeLabel))
 	}
 	return nil
-}
-
-func assignIfSet[Value any](target, source *Value) {
-	if source != nil {
-		*target = *source
-	}
 }
 
 // parseEmail returns a bare address in lower case, or nil for blank text.

@@ -1,4 +1,4 @@
-// Package testcases loads the expected values that the server and the app share.
+// Package testcases loads the expected values that the server and the app share, and seeds property tests.
 package testcases
 
 import (

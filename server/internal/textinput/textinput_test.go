@@ -29,7 +29,7 @@ func TestCleanParagraphsKeepsLineBreaks(t *testing.T) {
 }
 
 func TestCleanLineAlwaysReturnsStorableText(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		line := textinput.CleanLine(string(rapid.SliceOf(rapid.Byte()).Draw(t, "bytes")))
 
 		if !utf8.ValidString(line) || strings.ContainsAny(line, "\x00\n") {

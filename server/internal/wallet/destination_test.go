@@ -29,7 +29,7 @@ func TestParseAccountNumberMatchesTheSharedCases(t *testing.T) {
 }
 
 func TestMaskNeverShowsAWholeUPIName(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		name := rapid.StringMatching(`[a-z0-9._-]{2,30}`).Draw(t, "name")
 		destination, err := parseDestination(Destination{Method: store.PayoutMethodUpi, UPIID: name + "@okaxis"})
 

@@ -3,12 +3,10 @@ package webui
 import (
 	"bytes"
 	_ "embed" // For partialsSource.
-	"errors"
 	"fmt"
 	"hash/crc32"
 	"html/template"
 	"io/fs"
-	"log/slog"
 	"net/http"
 	"path"
 	"regexp"
@@ -63,15 +61,10 @@ func (p Pages) Render(w http.ResponseWriter, status int, fileName string, data a
 	return nil
 }
 
-// DescribeError returns the status and message of a refusal. It logs any other error and describes it without detail.
+// DescribeError returns the status and the message of apperr.Describe.
 func DescribeError(r *http.Request, err error, language i18n.Language) (status int, message string) {
-	if refusal, isRefusal := errors.AsType[*apperr.Error](err); isRefusal {
-		return refusal.HTTPStatus(), refusal.Localize(language)
-	}
-	if r.Context().Err() == nil {
-		slog.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
-	}
-	return http.StatusInternalServerError, i18n.Translate(language, "error.internal", nil)
+	refusal := apperr.Describe(r, err)
+	return refusal.HTTPStatus(), refusal.Localize(language)
 }
 
 // formatSalary formats a range, or one amount when both ends are equal.

@@ -4,6 +4,8 @@ import (
 	"testing"
 
 	"pgregory.net/rapid"
+
+	"aaspaas/internal/testcases"
 )
 
 func TestComputeKeyIsEqualForSpellingsOfOneName(t *testing.T) {
@@ -46,7 +48,7 @@ func TestMeasureEditsWeighsEachKindOfEdit(t *testing.T) {
 }
 
 func TestMeasureEditsFindsPrefixAtNoCost(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	testcases.CheckProperty(t, func(t *rapid.T) {
 		key := rapid.StringMatching(`[a-z0-9]{1,60}`).Draw(t, "key")
 		prefix := key[:rapid.IntRange(1, len(key)).Draw(t, "length")]
 
