@@ -111,7 +111,7 @@ test('profile', async ({ app, seeker }) => {
 test('settings', async ({ app, seeker }) => {
   await app.launch(seeker);
   await app.tap('common:tab.profile', 'tab');
-  await app.tap('profile:settings');
+  await app.tap('settings:title');
   await app.captureScrolling('settings');
   await app.tap('settings:appearance.title');
   await app.captureModal('appearance');

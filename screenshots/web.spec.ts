@@ -74,6 +74,18 @@ for (const [index, language] of languages.entries()) {
         await page.goto(backend.apiUrl + path);
         await sheet.add(label);
       }
+
+      const { phone } = await createSeeker(backend);
+      await page.goto(`${backend.apiUrl}/delete-account`);
+      await page.getByRole('textbox').fill(phone);
+      await page.keyboard.press('Enter');
+      const codeField = page.locator('[autocomplete=one-time-code]');
+      await codeField.waitFor();
+      await sheet.add('deletion code');
+      await codeField.fill(await backend.readOtpCode(phone));
+      await page.keyboard.press('Enter');
+      await codeField.waitFor({ state: 'detached' });
+      await sheet.add('account deleted');
     });
   });
 }

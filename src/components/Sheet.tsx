@@ -69,11 +69,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

@@ -1,4 +1,5 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -33,8 +34,18 @@ export function Text({
       // Unlike View, React Native's Text does not translate aria-live.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign },
+        !!props.numberOfLines && styles.truncated,
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Truncated text is clipped to its box, and Kannada conjuncts reach below the line.
+  truncated: { paddingBottom: 2, marginBottom: -2 },
+});

@@ -1,9 +1,10 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getJobCount } from '../../api/histogram';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ErrorMessage } from '../../components/Field';
+import { SwitchRow } from '../../components/ListRow';
 import { WriteButton } from '../../components/WriteButton';
 import { formatNumber } from '../../utils/format';
 import type { ProfileFormValues } from '../profile/form/profileForm';
@@ -34,6 +35,7 @@ export function OnboardingFooter({
   }
   return (
     <>
+      {step === 'home' && home && <DiscoverableQuestion />}
       <Button
         label={t('common:action.continue')}
         isBusy={isSubmitting}
@@ -47,6 +49,22 @@ export function OnboardingFooter({
         />
       )}
     </>
+  );
+}
+
+/** In the footer, because below the map it would be out of view on a small phone. */
+function DiscoverableQuestion() {
+  const { t } = useTranslation();
+  const { field } = useController<ProfileFormValues, 'discoverable'>({
+    name: 'discoverable',
+  });
+  return (
+    <SwitchRow
+      title={t('onboarding:home.discoverableQuestion')}
+      hint={t('profile:discoverable.hint')}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

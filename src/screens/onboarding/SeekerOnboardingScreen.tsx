@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { HomeField } from '../profile/form/HomeField';
 import { TravelFields } from '../profile/form/TravelFields';
-import { HomeStep } from './HomeStep';
 import { OnboardingFooter } from './OnboardingFooter';
 import { OnboardingHeader } from './OnboardingHeader';
 import { type Step, useOnboarding } from './useOnboarding';
@@ -14,7 +14,7 @@ import { WorkStep } from './WorkStep';
 
 const stepComponents: Record<Step, ComponentType> = {
   work: WorkStep,
-  home: HomeStep,
+  home: HomeField,
   travel: TravelFields,
 };
 

@@ -3,15 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../../api/company';
 import type { Company } from '../../../api/schema';
+import { AccountHeader } from '../../../components/AccountHeader';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { ListRow, ListSection } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { TabHeader } from '../../../components/ScreenHeader';
-import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { CompanyStatusNotice } from '../shared/CompanyStatusNotice';
 import { CompanyLogoButton } from './CompanyLogoButton';
@@ -21,58 +17,35 @@ export function CompanyScreen() {
   const navigation = useNavigation();
   const query = useCompany();
   const refreshControl = useRefreshControl(query.refetch);
-  const settingsButton = (
-    <IconButton
-      icon="cog-outline"
-      label={t('employer:company.settings')}
-      onPress={() => navigation.navigate('Settings')}
-    />
-  );
   return (
     <Screen
       header={
-        <TabHeader title={t('common:tab.company')} action={settingsButton} />
+        <AccountHeader
+          avatar={query.data && <CompanyLogoButton company={query.data} />}
+          title={query.data?.name ?? t('common:tab.company')}
+          subtitle={query.data?.office_label}
+        />
       }
+      hasColoredHeader
       query={query}
     >
       <QueryView query={query}>
         {company => (
           <ScrollContent refreshControl={refreshControl}>
-            <CompanyCard company={company} />
             <CompanyStatusNotice company={company} />
             <CompanyDetails company={company} />
+            {company.status !== 'suspended' && (
+              <Button
+                variant="secondary"
+                icon="pencil-outline"
+                label={t('employer:company.edit')}
+                onPress={() => navigation.navigate('EditCompany')}
+              />
+            )}
           </ScrollContent>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function CompanyCard({ company }: { company: Company }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Card>
-      <Column gap="lg">
-        <Row gap="lg">
-          <CompanyLogoButton company={company} />
-          <Column isFlexible>
-            <Text variant="section">{company.name}</Text>
-            <Text variant="meta" color="textSecondary">
-              {company.office_label}
-            </Text>
-          </Column>
-        </Row>
-        {company.status !== 'suspended' && (
-          <Button
-            variant="secondary"
-            icon="pencil-outline"
-            label={t('employer:company.edit')}
-            onPress={() => navigation.navigate('EditCompany')}
-          />
-        )}
-      </Column>
-    </Card>
   );
 }
 
@@ -83,13 +56,13 @@ function CompanyDetails({ company }: { company: Company }) {
     <ListSection title={t('employer:company.details')}>
       <ListRow
         icon="account-tie-outline"
-        title={company.recruiter_name}
-        hint={t('employer:company.recruiterRole')}
+        title={t('employer:company.recruiterRole')}
+        hint={company.recruiter_name}
       />
       <ListRow
         icon="file-certificate-outline"
-        title={company.gstin ?? t('employer:company.noGstin')}
-        hint={t('employer:company.gstin')}
+        title={t('employer:company.gstin')}
+        hint={company.gstin ?? t('employer:company.noGstin')}
       />
       <ListRow
         icon="star-outline"

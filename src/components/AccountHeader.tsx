@@ -1,31 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAccount } from '../../api/account';
-import type { Profile } from '../../api/schema';
-import { CornerCircle } from '../../components/CornerCircle';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { createStylesHook, radius, spacing } from '../../theme';
-import { formatPhone } from '../../utils/format';
-import { ProfilePhoto } from './ProfilePhoto';
+import { createStylesHook, radius, spacing } from '../theme';
+import { CornerCircle } from './CornerCircle';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
-/** Also shows while the profile is missing, so that Settings stays reachable. */
-export function ProfileHeader({ profile }: { profile?: Profile }) {
+interface AccountHeaderProps {
+  avatar?: ReactNode;
+  title: string;
+  subtitle?: string;
+}
+
+/** The header of the Profile and Company tabs. It also shows while their data is missing, so that Settings stays reachable. */
+export function AccountHeader({ avatar, title, subtitle }: AccountHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const phone = useAccount().data?.phone ?? '';
   return (
     <Row
       gap="lg"
       style={[styles.header, { paddingTop: insets.top + spacing.lg }]}
     >
       <CornerCircle />
-      {profile && <ProfilePhoto profile={profile} />}
+      {avatar}
       <Column isFlexible>
         <Text
           role="heading"
@@ -33,15 +35,15 @@ export function ProfileHeader({ profile }: { profile?: Profile }) {
           color="onPrimary"
           numberOfLines={2}
         >
-          {profile?.name ?? t('common:tab.profile')}
+          {title}
         </Text>
-        <Text variant="meta" color="onPrimary">
-          {formatPhone(phone)}
+        <Text variant="meta" color="onPrimary" numberOfLines={2}>
+          {subtitle}
         </Text>
       </Column>
       <IconButton
         icon="cog-outline"
-        label={t('profile:settings')}
+        label={t('settings:title')}
         isRaised
         onPress={() => navigation.navigate('Settings')}
       />

@@ -1,0 +1,78 @@
+import { openCompany, signInStaff } from '../e2e/support/backOffice';
+import {
+  allocateEmptyPosition,
+  createRecruiter,
+  createSeeker,
+  moveNorth,
+  publishJob,
+} from '../e2e/support/builders';
+import { test } from './support/fixtures';
+
+test('seeker edge cases', async ({ app, phone, backend }) => {
+  const home = allocateEmptyPosition();
+  const recruiter = await createRecruiter(backend, moveNorth(home, 3));
+  const closedJob = await publishJob(recruiter, { title: 'Cashier' });
+  await publishJob(recruiter, { title: 'Cook' });
+  await publishJob(recruiter, { title: 'Waiter' });
+  const seeker = await createSeeker(backend, home, {
+    email: 'priya@example.com',
+  });
+  const params = { path: { id: closedJob.id } };
+  await seeker.api.PUT('/saved-jobs/{id}', { params });
+  await recruiter.api.PATCH('/jobs/{id}', {
+    params,
+    body: { status: 'closed' },
+  });
+
+  await app.launch(seeker);
+  await app.tap('jobs:feed.map', 'tab');
+  await app.tap('map:cluster');
+  await app.captureModal('jobs on one spot');
+  await app.tap('jobs:feed.savedJobs');
+  await app.capture('saved');
+  await app.tapItem('Cashier');
+  await app.capture('closed job');
+  await app.goBack();
+  await app.tap('common:tab.profile', 'tab');
+  await app.captureScrolling('unconfirmed e-mail');
+  await app.tap('profile:home.title');
+  await phone.setDeviceState({ locationPermission: 'blocked' });
+  await app.tap('pickers:location.useGps');
+  await app.capture('location blocked');
+  await app.fill('pickers:location.searchLabel', 'Zzyzx');
+  await app.capture('place not found');
+});
+
+test('employer edge cases', async ({ app, page, backend }) => {
+  const name = 'Neem Tree Bakery';
+  const recruiter = await createRecruiter(backend, allocateEmptyPosition(), {
+    name,
+  });
+  await publishJob(recruiter, { status: 'draft' });
+  await app.launch(recruiter);
+  await app.tap('employer:job.menu');
+  await app.tap('employer:action.delete');
+  await app.captureModal('delete draft');
+  await app.tap('common:tab.company', 'tab');
+  await app.tap('employer:company.edit');
+  await app.fill('employer:company.name', 'Neem Bakers');
+  await app.tap('common:action.save');
+  await app.captureModal('new verification');
+
+  await signInStaff(page, backend);
+  await openCompany(page, name);
+  await page.getByRole('button', { name: 'Suspend' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('textbox')
+    .fill('Asked applicants for money');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Suspend' })
+    .click();
+  await page.getByRole('status').waitFor();
+  await app.launch(recruiter);
+  await app.capture('suspended dashboard');
+  await app.tap('common:tab.talent', 'tab');
+  await app.capture('suspended talent');
+});
