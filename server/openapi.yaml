@@ -374,8 +374,12 @@ paths:
     post:
       operationId: createJob
       tags: [hiring]
-      summary: Save a draft or publish a job
+      summary: Save a draft or publish a job; a repeated key returns the job that it created
       x-access: employer
+      parameters:
+        - name: Idempotency-Key
+          in: header
+          schema: { type: string, pattern: '^[!-~]{1,100}$' }
       requestBody:
         required: true
         content:
@@ -945,7 +949,7 @@ paths:
         - name: Idempotency-Key
           in: header
           required: true
-          schema: { type: string, minLength: 1, maxLength: 100 }
+          schema: { type: string, pattern: '^[!-~]{1,100}$' }
       requestBody:
         required: true
         content:

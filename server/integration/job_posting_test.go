@@ -141,3 +141,26 @@ func TestClosingAddsTheRejectionToTheTimeline(t *testing.T) {
 	expectEqual(t, listEventStages(application), []api.Stage{api.StageApplied, api.StageRejected})
 	expectEqual(t, application.Job.Status, api.JobStatusClosed)
 }
+
+func TestRepeatedIdempotencyKeyMakesOneJob(t *testing.T) {
+	recruiter := startServer(t).createRecruiter().withHeader("Idempotency-Key", "key-1")
+
+	first, second := recruiter.publishJob(), recruiter.publishJob()
+
+	expectEqual(t, second.ID, first.ID)
+}
+
+func TestIdempotencyKeyOfAnotherCompanyMakesANewJob(t *testing.T) {
+	server := startServer(t)
+	first := server.createRecruiter().withHeader("Idempotency-Key", "key-1").publishJob()
+
+	second := server.createRecruiter().withHeader("Idempotency-Key", "key-1").publishJob()
+
+	expectEqual(t, second.ID == first.ID, false)
+}
+
+func TestIdempotencyKeyMustBePrintableASCII(t *testing.T) {
+	recruiter := startServer(t).createRecruiter().withHeader("Idempotency-Key", "key-\xff")
+
+	recruiter.post("/jobs", buildJobBody()).expectRefusal(422, "value_invalid")
+}

@@ -173,3 +173,9 @@ func TestPayoutPreviewDebitsNothing(t *testing.T) {
 	expectEqual(t, preview.DestinationMasked, "pr••••@oksbi")
 	expectEqual(t, seeker.getWallet().WithdrawableINR, 200)
 }
+
+func TestPayoutIdempotencyKeyMustBePrintableASCII(t *testing.T) {
+	seeker := startServer(t).createSeeker()
+
+	seeker.requestPayoutWithKey("key-\xff", 200).expectRefusal(422, "value_invalid")
+}

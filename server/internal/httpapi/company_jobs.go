@@ -17,7 +17,7 @@ func (s *Server) CreateJob(ctx context.Context, request api.CreateJobRequestObje
 		MinExperience: body.MinExperience, Openings: body.Openings, SalaryMin: body.SalaryMin, SalaryMax: body.SalaryMax,
 		Lat: body.Lat, Lng: body.Lng, LocationLabel: body.LocationLabel,
 		JobType: (*store.JobType)(body.JobType), Status: (*store.JobStatus)(body.Status),
-	})
+	}, request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
 	}

@@ -1,12 +1,15 @@
 -- name: InsertJob :one
 INSERT INTO jobs (
     company_id, status, job_type, lat, lng, min_experience, salary_min, salary_max, openings,
-    published_at, created_at, updated_at, title, location_label, skills, perks, description
+    published_at, created_at, updated_at, title, location_label, skills, perks, description, idempotency_key
 ) VALUES (
     @company_id, @status, @job_type, @lat, @lng, @min_experience, @salary_min, @salary_max, @openings,
-    @published_at, @now, @now, @title, @location_label, @skills, @perks, @description
+    @published_at, @now, @now, @title, @location_label, @skills, @perks, @description, @idempotency_key
 )
 RETURNING id;
+
+-- name: GetJobIDByIdempotencyKey :one
+SELECT id FROM jobs WHERE company_id = @company_id AND idempotency_key = @idempotency_key::text;
 
 -- name: UpdateJob :exec
 UPDATE jobs

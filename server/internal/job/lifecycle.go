@@ -17,12 +17,21 @@ import (
 )
 
 // Create saves a job. Without changes, it is a full-time draft with one opening at the office.
-func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes) (Job, error) {
+// A repeated idempotencyKey returns the job that it created, and ignores changes.
+func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes, idempotencyKey *string) (Job, error) {
 	var jobID uuid.UUID
 	err := s.DB.Transact(ctx, func(tx *store.Queries) error {
 		owner, err := lockRecruiter(ctx, tx, userID)
 		if err != nil {
 			return err
+		}
+		if idempotencyKey != nil {
+			jobID, err = tx.GetJobIDByIdempotencyKey(ctx, store.GetJobIDByIdempotencyKeyParams{
+				CompanyID: owner.ID, IdempotencyKey: *idempotencyKey,
+			})
+			if !database.IsNotFound(err) {
+				return err
+			}
 		}
 		now := s.Clock.Now()
 		job, err := s.applyChanges(newDraft(owner), owner, changes, now)
@@ -30,7 +39,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes)
 			return err
 		}
 		jobID, err = tx.InsertJob(ctx, store.InsertJobParams{
-			CompanyID: owner.ID, Status: job.Status, PublishedAt: job.PublishedAt, Now: now,
+			CompanyID: owner.ID, Status: job.Status, PublishedAt: job.PublishedAt, Now: now, IdempotencyKey: idempotencyKey,
 			Title: job.Title, Description: job.Description, Skills: job.Skills, Perks: job.Perks,
 			JobType: job.JobType, Openings: job.Openings, MinExperience: job.MinExperience,
 			SalaryMin: job.SalaryMin, SalaryMax: job.SalaryMax, Lat: job.Lat, Lng: job.Lng, LocationLabel: job.LocationLabel,
