@@ -2,6 +2,7 @@ package integration
 
 import (
 	"bytes"
+	"encoding/json"
 	"os"
 	"os/exec"
 	"strings"
@@ -66,6 +67,21 @@ func TestLogsCarryTheRequestID(t *testing.T) {
 	requestID := replica.server.newAnonymousClient().get("/skills").header.Get("X-Request-Id")
 
 	waitUntil(t, "the request is logged", func() bool { return strings.Contains(replica.readOutput(), `"request_id":"`+requestID+`"`) })
+}
+
+func TestLogsStayJSONWhileRedisIsStopped(t *testing.T) {
+	cluster := startCluster(t)
+	worker := cluster.startWorker()
+
+	cluster.redis.stop(syscall.SIGKILL)
+
+	waitUntil(t, "the task server reports the outage", func() bool { return strings.Contains(worker.readOutput(), "Dequeue error") })
+	worker.stop(syscall.SIGKILL)
+	for line := range strings.Lines(worker.readOutput()) {
+		if !json.Valid([]byte(line)) {
+			t.Errorf("log line %q is not JSON", line)
+		}
+	}
 }
 
 func TestLogsHoldNoPersonalDataOrSecret(t *testing.T) {

@@ -54,3 +54,13 @@ func TestRejectedApplicantGetsNoReminder(t *testing.T) {
 
 	expectEqual(t, hiring.seeker.countNotifications(api.NotificationTypeInterviewReminder), 0)
 }
+
+func TestInterviewAtASuspendedCompanyGetsNoReminder(t *testing.T) {
+	hiring := startHiring(t)
+	hiring.scheduleInterviewAtEleven()
+	hiring.server.suspendCompany(hiring.recruiter)
+
+	hiring.server.advanceToISTHour(18.1)
+
+	expectEqual(t, hiring.seeker.countNotifications(api.NotificationTypeInterviewReminder), 0)
+}

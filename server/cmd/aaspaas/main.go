@@ -11,6 +11,7 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"aaspaas/internal/app"
 	"aaspaas/internal/clock"
@@ -29,6 +30,7 @@ var (
 
 func main() {
 	slog.SetDefault(telemetry.NewLogger(os.Stderr))
+	redis.SetLogger(telemetry.LibraryLogger{})
 	if err := run(os.Args[1:]); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

@@ -70,7 +70,7 @@ func New(ctx context.Context, settings config.Config, adapters Adapters) (*App, 
 		return nil, err
 	}
 	app := &App{Config: settings, DB: db, Redis: redis.NewClient(redisOptions)}
-	if err := app.wire(ctx, adapters); err != nil {
+	if err := app.buildServices(ctx, adapters); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
@@ -86,7 +86,7 @@ func (a *App) Close() error {
 	return err
 }
 
-func (a *App) wire(ctx context.Context, adapters Adapters) error {
+func (a *App) buildServices(ctx context.Context, adapters Adapters) error {
 	db, appClock := a.DB, adapters.Clock
 	places, err := gazetteer.Load()
 	if err != nil {

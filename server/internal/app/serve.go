@@ -18,12 +18,12 @@ const shutdownTimeout = 20 * time.Second
 // Serve runs until ctx ends or a part fails, then finishes the requests in progress.
 func (a *App) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return listen(ctx, "METRICS_ADDRESS", a.Config.MetricsAddress, promhttp.Handler()) })
+	group.Go(func() error { return serveHTTP(ctx, "METRICS_ADDRESS", a.Config.MetricsAddress, promhttp.Handler()) })
 	if a.Config.RunAPI {
 		group.Go(func() error { a.Services.Live.Run(ctx); return nil })
-		group.Go(func() error { return listen(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
+		group.Go(func() error { return serveHTTP(ctx, "API_ADDRESS", a.Config.APIAddress, a.APIHandler) })
 		group.Go(func() error {
-			return listen(ctx, "BACKOFFICE_ADDRESS", a.Config.BackofficeAddress, a.BackofficeHandler)
+			return serveHTTP(ctx, "BACKOFFICE_ADDRESS", a.Config.BackofficeAddress, a.BackofficeHandler)
 		})
 	}
 	if a.Config.RunWorker {
@@ -32,7 +32,7 @@ func (a *App) Serve(ctx context.Context) error {
 	return group.Wait()
 }
 
-func listen(ctx context.Context, settingName, address string, handler http.Handler) error {
+func serveHTTP(ctx context.Context, settingName, address string, handler http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("listen on %s: %w", settingName, err)

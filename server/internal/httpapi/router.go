@@ -31,7 +31,7 @@ func (o *operationRouter) HandleFunc(pattern string, handler func(http.ResponseW
 	access, _ := route.Operation.Extensions["x-access"].(string)
 
 	o.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
-		ctx, err := o.server.admit(r, access)
+		ctx, err := o.server.admitRequest(r, access)
 		if err != nil {
 			WriteError(w, r, err)
 			return
@@ -45,8 +45,8 @@ func (o *operationRouter) HandleFunc(pattern string, handler func(http.ResponseW
 	})
 }
 
-// admit checks access and the request rate, and returns a context that carries the caller.
-func (s *Server) admit(r *http.Request, access string) (context.Context, error) {
+// admitRequest checks access and the request rate, and returns a context that carries the caller.
+func (s *Server) admitRequest(r *http.Request, access string) (context.Context, error) {
 	ctx := r.Context()
 	if access == "public" {
 		return ctx, s.CheckAddressRate(ctx)

@@ -62,8 +62,8 @@ func NewHub(db *database.DB) *Hub {
 
 // Run routes signals until ctx ends. It then ends every subscription, as it does after losing PostgreSQL.
 func (h *Hub) Run(ctx context.Context) {
-	h.db.Listen(ctx, database.Listener{Channel: signalChannel, OnConnect: func() { h.reset(true) }, OnPayload: h.route})
-	h.reset(false)
+	h.db.Listen(ctx, database.Listener{Channel: signalChannel, OnConnect: func() { h.resetSubscriptions(true) }, OnPayload: h.routeSignal})
+	h.resetSubscriptions(false)
 }
 
 // Subscribe starts a subscription. The caller must pass it to Unsubscribe.
@@ -94,7 +94,7 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 	}
 }
 
-func (h *Hub) reset(isRunning bool) {
+func (h *Hub) resetSubscriptions(isRunning bool) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.isRunning = isRunning
@@ -105,7 +105,7 @@ func (h *Hub) reset(isRunning bool) {
 	}
 }
 
-func (h *Hub) route(payload []byte) {
+func (h *Hub) routeSignal(payload []byte) {
 	var received signal
 	if err := json.Unmarshal(payload, &received); err != nil {
 		slog.Error("decode live signal", "error", err)
@@ -115,15 +115,15 @@ func (h *Hub) route(payload []byte) {
 	defer h.mutex.Unlock()
 	for _, subscription := range h.subscriptions[received.UserID] {
 		if received.NotificationID != nil {
-			subscription.offer(*received.NotificationID)
+			subscription.offerNotification(*received.NotificationID)
 		} else if received.EndedSessionID == subscription.caller.SessionID {
 			subscription.cancel(ErrSessionEnded)
 		}
 	}
 }
 
-// offer never blocks: a reader that is too slow is disconnected, and resyncs when it returns.
-func (s *Subscription) offer(notificationID uuid.UUID) {
+// offerNotification never blocks: a reader that is too slow is disconnected, and resyncs when it returns.
+func (s *Subscription) offerNotification(notificationID uuid.UUID) {
 	select {
 	case s.NotificationIDs <- notificationID:
 	default:

@@ -6,7 +6,6 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -99,7 +98,7 @@ func (s *Service) sendLink(ctx context.Context, tx *store.Queries, userID uuid.U
 		return fmt.Errorf("insert confirmation link: %w", err)
 	}
 	language := i18n.FromContext(ctx)
-	link := strings.TrimSuffix(s.PublicURL, "/") + "/confirm-email?token=" + token
+	link := s.PublicURL + "/confirm-email?token=" + token
 	return Enqueue(ctx, tx, userID, Message{
 		To:      address,
 		Subject: i18n.Translate(language, "mail.confirmation.subject", nil),

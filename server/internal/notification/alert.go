@@ -11,9 +11,9 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
 	"aaspaas/internal/geo"
+	"aaspaas/internal/profile"
 	"aaspaas/internal/queue"
 	"aaspaas/internal/ranking"
-	"aaspaas/internal/skill"
 	"aaspaas/internal/store"
 )
 
@@ -23,7 +23,6 @@ const TaskSendJobAlerts queue.TaskType = "send_job_alerts"
 const (
 	minAlertMatchPct = 60
 	dailyAlertLimit  = 5
-	maxRadiusKm      = 50 // The maximum of RadiusKm in openapi.yaml.
 	alertBatchSize   = 1000
 )
 
@@ -69,7 +68,7 @@ func sendAlertBatch(ctx context.Context, tx *store.Queries, jobID uuid.UUID, now
 	if job.Status != store.JobStatusOpen {
 		return true, tx.DeleteJobAnnouncement(ctx, jobID)
 	}
-	bounds := geo.Circle{Centre: geo.Point{Lat: job.Lat, Lng: job.Lng}, RadiusKm: maxRadiusKm}.Bounds()
+	bounds := geo.Circle{Centre: geo.Point{Lat: job.Lat, Lng: job.Lng}, RadiusKm: geo.MaxRadiusKm}.Bounds()
 	seekers, err := tx.ListSeekersInBounds(ctx, store.ListSeekersInBoundsParams{
 		AfterLat: max(job.LastHomeLat, bounds.South), AfterUserID: job.LastUserID,
 		North: bounds.North, West: bounds.West, East: bounds.East, RowLimit: alertBatchSize,
@@ -111,10 +110,8 @@ func isJobSuited(job announcedJob, seeker nearbySeeker) bool {
 	if !distance.IsWithin(seeker.RadiusKm) || !isPreferredType {
 		return false
 	}
-	matchedSkills, _ := skill.Split(job.Skills, seeker.Skills)
-	return ranking.ComputeMatchPct(ranking.Fit{
-		MatchedSkillCount: len(matchedSkills), JobSkillCount: len(job.Skills),
-		ExperienceYears: seeker.ExperienceYears, MinExperience: job.MinExperience,
-		ExpectedSalary: seeker.ExpectedSalary, SalaryMax: job.SalaryMax,
-	}) >= minAlertMatchPct
+	candidate := profile.Profile{SeekerProfile: store.SeekerProfile{
+		Skills: seeker.Skills, ExperienceYears: seeker.ExperienceYears, ExpectedSalary: seeker.ExpectedSalary,
+	}}
+	return ranking.ComputeMatchPct(candidate.ComputeFit(job.Skills, job.MinExperience, job.SalaryMax)) >= minAlertMatchPct
 }

@@ -26,10 +26,10 @@ func enqueueEmail(ctx context.Context, tx *store.Queries, notificationID uuid.UU
 	if row.NotificationDetail.IsMuted || row.Email == nil || row.EmailConfirmedAt == nil {
 		return nil
 	}
-	text, err := newWording(row.NotificationDetail, i18n.Language(row.Language))
+	messages, err := newLocalizer(row.NotificationDetail, i18n.Language(row.Language))
 	if err != nil {
 		return err
 	}
-	message := mail.Message{To: *row.Email, Subject: text.translate("email_subject"), Body: text.translate("email_body")}
+	message := mail.Message{To: *row.Email, Subject: messages.translate("email_subject"), Body: messages.translate("email_body")}
 	return mail.Enqueue(ctx, tx, row.NotificationDetail.UserID, message, now)
 }

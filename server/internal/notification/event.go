@@ -18,7 +18,7 @@ type Event struct {
 
 // Data is the stored part of an event. It holds no name of a person.
 type Data struct {
-	// Variant selects the wording within a type, such as the stage of a status change.
+	// Variant selects the message within a type, such as the stage of a status change.
 	Variant           string     `json:"variant,omitempty"`
 	InviteID          *uuid.UUID `json:"invite_id,omitempty"`
 	ReferralID        *uuid.UUID `json:"referral_id,omitempty"`

@@ -1,4 +1,4 @@
-// Package notification stores what users are told, as a type plus data, and words it when it is read.
+// Package notification stores what users are told, as a type plus data, and localises it when it is read.
 package notification
 
 import (
@@ -94,9 +94,9 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 }
 
 func localize(row store.NotificationDetail, language i18n.Language) (Notification, error) {
-	text, err := newWording(row, language)
+	messages, err := newLocalizer(row, language)
 	if err != nil {
 		return Notification{}, err
 	}
-	return Notification{NotificationDetail: row, Data: text.data, Title: text.translate("title"), Body: text.translate("body")}, nil
+	return Notification{NotificationDetail: row, Data: messages.data, Title: messages.translate("title"), Body: messages.translate("body")}, nil
 }

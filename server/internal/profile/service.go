@@ -35,10 +35,10 @@ func (s *Service) Get(ctx context.Context, userID uuid.UUID) (Profile, error) {
 // Save creates or replaces a profile; a nil field of values takes its default.
 // referrerCode counts only when the profile is created.
 func (s *Service) Save(ctx context.Context, userID uuid.UUID, values Changes, referrerCode string) (Profile, error) {
-	return s.write(ctx, userID, func(tx *store.Queries) (Profile, error) {
+	return s.writeProfile(ctx, userID, func(tx *store.Queries) (Profile, error) {
 		current, err := Get(ctx, tx, userID)
 		if errors.Is(err, ErrMissing) {
-			current, err = s.enrol(ctx, tx, userID, referrerCode)
+			current, err = s.initializeProfile(ctx, tx, userID, referrerCode)
 		}
 		if err != nil {
 			return Profile{}, err
@@ -55,12 +55,12 @@ func (s *Service) Save(ctx context.Context, userID uuid.UUID, values Changes, re
 
 // Update changes some fields of an existing profile.
 func (s *Service) Update(ctx context.Context, userID uuid.UUID, changes Changes) (Profile, error) {
-	return s.edit(ctx, userID, func(_ *store.Queries, profile *Profile) error { return changes.applyTo(profile) })
+	return s.editProfile(ctx, userID, func(_ *store.Queries, profile *Profile) error { return changes.applyTo(profile) })
 }
 
 // SetPhoto replaces the photo with a JPEG from upload.Encode.
 func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, jpeg []byte) (Profile, error) {
-	return s.edit(ctx, userID, func(tx *store.Queries, profile *Profile) error {
+	return s.editProfile(ctx, userID, func(tx *store.Queries, profile *Profile) error {
 		photoID, err := upload.Replace(ctx, tx, userID, profile.PhotoID, jpeg, s.Clock.Now())
 		profile.PhotoID = &photoID
 		return err
@@ -69,15 +69,15 @@ func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, jpeg []byte) (
 
 // DeletePhoto removes the photo, if there is one.
 func (s *Service) DeletePhoto(ctx context.Context, userID uuid.UUID) (Profile, error) {
-	return s.edit(ctx, userID, func(tx *store.Queries, profile *Profile) error {
+	return s.editProfile(ctx, userID, func(tx *store.Queries, profile *Profile) error {
 		photoID := profile.PhotoID
 		profile.PhotoID = nil
 		return upload.Delete(ctx, tx, photoID)
 	})
 }
 
-// enrol returns the fields that a profile gets once: its own referral code, and its referrer.
-func (s *Service) enrol(ctx context.Context, tx *store.Queries, userID uuid.UUID, referrerCode string) (profile Profile, err error) {
+// initializeProfile returns the fields that a profile gets once: its own referral code, and its referrer.
+func (s *Service) initializeProfile(ctx context.Context, tx *store.Queries, userID uuid.UUID, referrerCode string) (profile Profile, err error) {
 	profile.CreatedAt = s.Clock.Now()
 	if profile.ReferredBy, err = s.Referrals.Join(ctx, tx, userID, referrerCode); err != nil {
 		return Profile{}, err
@@ -86,8 +86,8 @@ func (s *Service) enrol(ctx context.Context, tx *store.Queries, userID uuid.UUID
 	return profile, err
 }
 
-func (s *Service) edit(ctx context.Context, userID uuid.UUID, change func(*store.Queries, *Profile) error) (Profile, error) {
-	return s.write(ctx, userID, func(tx *store.Queries) (Profile, error) {
+func (s *Service) editProfile(ctx context.Context, userID uuid.UUID, change func(*store.Queries, *Profile) error) (Profile, error) {
+	return s.writeProfile(ctx, userID, func(tx *store.Queries) (Profile, error) {
 		profile, err := Get(ctx, tx, userID)
 		if err == nil {
 			err = change(tx, &profile)
@@ -96,8 +96,8 @@ func (s *Service) edit(ctx context.Context, userID uuid.UUID, change func(*store
 	})
 }
 
-// write stores the profile that build returns, under the lock of its account. It labels a home that has no label.
-func (s *Service) write(ctx context.Context, userID uuid.UUID, build func(*store.Queries) (Profile, error)) (profile Profile, err error) {
+// writeProfile stores the profile that build returns, under the lock of its account. It labels a home that has no label.
+func (s *Service) writeProfile(ctx context.Context, userID uuid.UUID, build func(*store.Queries) (Profile, error)) (profile Profile, err error) {
 	err = s.DB.Transact(ctx, func(tx *store.Queries) error {
 		if err := auth.LockAccount(ctx, tx, userID); err != nil {
 			return err

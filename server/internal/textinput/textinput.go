@@ -2,6 +2,7 @@
 package textinput
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 
@@ -12,8 +13,10 @@ import (
 
 // CleanLine returns single-line NFC text, trimmed, with each run of white space as one space.
 func CleanLine(text string) string {
-	return strings.Join(strings.Fields(removeInvisible(text)), " ")
+	return strings.Join(slices.DeleteFunc(strings.Fields(removeInvisible(text)), hasOnlyJoiners), " ")
 }
+
+func hasOnlyJoiners(word string) bool { return strings.Trim(word, "\u200C\u200D") == "" }
 
 // CleanParagraphs is CleanLine for each line of a multi-line text.
 func CleanParagraphs(text string) string {

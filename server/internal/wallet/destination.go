@@ -57,8 +57,8 @@ func (d Destination) Mask() string {
 	return d.IFSC[:4] + " ••••" + d.AccountNumber[len(d.AccountNumber)-4:]
 }
 
-// identify returns a string that is equal for two destinations that reach the same account.
-func (d Destination) identify() string {
+// getAccountKey returns a string that is equal for two destinations that reach the same account.
+func (d Destination) getAccountKey() string {
 	if d.Method == store.PayoutMethodUpi {
 		return "upi:" + d.UPIID
 	}

@@ -47,7 +47,7 @@ func (s *Service) RequestPayout(ctx context.Context, userID uuid.UUID, idempoten
 		UserID: userID, IdempotencyKey: textinput.CleanLine(idempotencyKey), AmountINR: request.AmountINR,
 		Method: destination.Method, DestinationMasked: destination.Mask(),
 		DestinationCiphertext: s.DataKey.Encrypt(plaintext, userID[:]),
-		DestinationHash:       s.DataKey.Hash(destination.identify()),
+		DestinationHash:       s.DataKey.Hash(destination.getAccountKey()),
 	}
 	err = s.DB.Transact(ctx, func(tx *store.Queries) error {
 		// Every debit holds this lock, so the balance cannot fall between its check and the debit.

@@ -16,6 +16,7 @@ import (
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
 	"aaspaas/internal/queue"
+	"aaspaas/internal/telemetry"
 )
 
 const (
@@ -78,6 +79,7 @@ func (w *Worker) newTaskServer() (*asynq.Server, asynq.Handler) {
 		Concurrency:       concurrency,
 		Queues:            queueWeights,
 		TaskCheckInterval: pollInterval,
+		Logger:            telemetry.LibraryLogger{},
 		LogLevel:          asynq.WarnLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
 			logFailure(ctx, task.Type(), err)

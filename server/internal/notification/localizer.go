@@ -11,19 +11,19 @@ import (
 	"aaspaas/internal/store"
 )
 
-// wording puts one stored notification into a language.
+// localizer renders one stored notification in one language.
 // Its messages have the ids notification.<type>[.<variant>].<part>.
-type wording struct {
+type localizer struct {
 	language i18n.Language
 	idPrefix string
 	data     Data
 	params   i18n.Params
 }
 
-func newWording(row store.NotificationDetail, language i18n.Language) (wording, error) {
+func newLocalizer(row store.NotificationDetail, language i18n.Language) (localizer, error) {
 	var data Data
 	if err := json.Unmarshal(row.Data, &data); err != nil {
-		return wording{}, fmt.Errorf("decode data of notification %s: %w", row.ID, err)
+		return localizer{}, fmt.Errorf("decode data of notification %s: %w", row.ID, err)
 	}
 	idPrefix := "notification." + string(row.Type) + "."
 	if data.Variant != "" {
@@ -46,11 +46,11 @@ func newWording(row store.NotificationDetail, language i18n.Language) (wording, 
 	if !data.InterviewAt.IsZero() {
 		params["Time"] = formatTime(data.InterviewAt, language)
 	}
-	return wording{language: language, idPrefix: idPrefix, data: data, params: params}, nil
+	return localizer{language: language, idPrefix: idPrefix, data: data, params: params}, nil
 }
 
-func (w wording) translate(part string) string {
-	return i18n.Translate(w.language, w.idPrefix+part, w.params)
+func (l localizer) translate(part string) string {
+	return i18n.Translate(l.language, l.idPrefix+part, l.params)
 }
 
 // formatTime returns an instant in IST, such as "12 Jan, 10:30 am".
