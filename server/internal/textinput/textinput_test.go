@@ -39,7 +39,7 @@ func TestCleanLineAlwaysReturnsStorableText(t *testing.T) {
 }
 
 func TestRequiredLineOfOnlyJoinersIsRefused(t *testing.T) {
-	if line, err := ParseRequiredLine("\u200D \u200C", "name"); err == nil {
+	if line, err := textinput.ParseRequiredLine("\u200D \u200C", "name"); err == nil {
 		t.Errorf("line = %q; expected a refusal", line)
 	}
 }
