@@ -21,10 +21,31 @@ type company struct {
 	expiry int64
 }
 
+// grade is a mean rating in half stars, rounded up. Zero stands for too few ratings.
+type grade uint8
+
+const maxGrade = 10
+
+func computeGrade(feedback ranking.Feedback) grade {
+	if mean := feedback.Mean(); mean != nil {
+		return grade(math.Ceil(2 * *mean))
+	}
+	return 0
+}
+
+// getBestFeedback returns feedback that scores at least as high as any of the grade.
+func (g grade) getBestFeedback() ranking.Feedback {
+	if g == 0 {
+		return ranking.Feedback{}
+	}
+	return ranking.Feedback{RatingSum: int(g) * ranking.MinFeedbackCount, RatingCount: 2 * ranking.MinFeedbackCount}
+}
+
 // companyTable stores each field in a slice of its own, so that the one a scan reads stays in the CPU cache.
 type companyTable struct {
 	indexByID  map[uuid.UUID]int32
 	isVerified []bool
+	grades     []grade
 	names      []termID
 	feedback   []ranking.Feedback
 	expiries   []int64
@@ -42,7 +63,7 @@ func (t *companyTable) findOrAdd(id uuid.UUID) int32 {
 	if !found {
 		index = int32(len(t.indexByID))
 		t.indexByID[id] = index
-		t.isVerified, t.names = append(t.isVerified, false), append(t.names, 0)
+		t.isVerified, t.grades, t.names = append(t.isVerified, false), append(t.grades, 0), append(t.names, 0)
 		t.feedback, t.expiries = append(t.feedback, ranking.Feedback{}), append(t.expiries, never)
 	}
 	return index
@@ -50,7 +71,8 @@ func (t *companyTable) findOrAdd(id uuid.UUID) int32 {
 
 func (t *companyTable) put(id uuid.UUID, row company) {
 	index := t.findOrAdd(id)
-	t.isVerified[index], t.names[index], t.feedback[index], t.expiries[index] = row.isVerified, row.name, row.feedback, row.expiry
+	t.isVerified[index], t.grades[index], t.names[index] = row.isVerified, computeGrade(row.feedback), row.name
+	t.feedback[index], t.expiries[index] = row.feedback, row.expiry
 	t.earliestExpiry = min(t.earliestExpiry, row.expiry)
 }
 

@@ -1,14 +1,10 @@
 package search
 
 import (
-	"sort"
-
 	"aaspaas/internal/ranking"
 )
 
 const maxMatchPct = 100
-
-var bestFeedback = ranking.Feedback{RatingSum: 5 * ranking.MinFeedbackCount, RatingCount: ranking.MinFeedbackCount}
 
 // matchBounds[skillCount][absentCount] is the highest match of a job when the seeker lacks absentCount of its skills.
 var matchBounds = func() (bounds [maxTermCount + 1][signatureBitCount + 1]uint8) {
@@ -23,32 +19,42 @@ var matchBounds = func() (bounds [maxTermCount + 1][signatureBitCount + 1]uint8)
 
 // scorer ranks jobs for one seeker.
 type scorer struct {
-	seeker   Seeker
-	skills   skillFilter
-	radiusKm int
-	feedback []ranking.Feedback
+	seeker    Seeker
+	skills    skillFilter
+	radiusKm  int
+	companies *companyTable
+	// minMatchPcts holds, for each grade of company, the least match with which a job could still enter the page.
+	minMatchPcts [maxGrade + 1]int
 }
 
 func newScorer(source *content, query JobQuery) *scorer {
 	return &scorer{
 		seeker: query.Seeker, skills: source.vocabulary.findSkills(query.Seeker.Skills),
-		radiusKm: query.Filter.Circle.RadiusKm, feedback: source.companies.feedback,
+		radiusKm: query.Filter.Circle.RadiusKm, companies: &source.companies,
 	}
 }
 
-// offerBest rules out most jobs by calling the formulas with optimistic inputs, and scores the rest.
-func (s *scorer) offerBest(top *topKeys, near nearCell, hits []int) {
-	canAdmit := func(matchPct int, feedback ranking.Feedback) bool {
-		return top.canAdmit(ranking.ComputeScore(matchPct, feedback, near.minDistance, s.radiusKm), near.minDistance)
+// raiseMinMatchPcts calls the score formula with optimistic inputs.
+// The minimums never fall, because cells arrive nearest first and the page only improves.
+func (s *scorer) raiseMinMatchPcts(top *topKeys, minDistance geo.Distance) {
+	for index := range s.minMatchPcts {
+		matchPct, feedback := &s.minMatchPcts[index], grade(index).getBestFeedback()
+		for *matchPct <= maxMatchPct && !top.canAdmit(ranking.ComputeScore(*matchPct, feedback, minDistance, s.radiusKm), minDistance) {
+			*matchPct++
+		}
 	}
-	minMatchPct := sort.Search(maxMatchPct+1, func(matchPct int) bool { return canAdmit(matchPct, bestFeedback) })
-	if minMatchPct > maxMatchPct {
+}
+
+// offerBest rules out most jobs by their signature and grade, and scores the rest.
+func (s *scorer) offerBest(top *topKeys, near nearCell, hits []int) {
+	s.raiseMinMatchPcts(top, near.minDistance)
+	if s.minMatchPcts[maxGrade] > maxMatchPct {
 		return
 	}
-	entries, seekerSignature := near.entries, s.skills.signature
+	entries, grades, seekerSignature := near.entries, s.companies.grades, s.skills.signature
 	hits = keepHits(hits, func(index int) bool {
 		job := &entries[index]
-		return int(matchBounds[job.skillCount][job.skillSignature.countAbsentFrom(seekerSignature)]) >= minMatchPct
+		return int(matchBounds[job.skillCount][job.skillSignature.countAbsentFrom(seekerSignature)]) >= s.minMatchPcts[grades[job.companyIndex]]
 	})
 	for _, index := range hits {
 		job := &entries[index]
@@ -57,11 +63,10 @@ func (s *scorer) offerBest(top *topKeys, near nearCell, hits []int) {
 			ExperienceYears: s.seeker.ExperienceYears, MinExperience: int(job.experienceYears),
 			ExpectedSalary: s.seeker.ExpectedSalary, SalaryMax: int(job.salary),
 		})
-		if matchPct < minMatchPct || !canAdmit(matchPct, s.feedback[job.companyIndex]) {
-			continue
+		if matchPct >= s.minMatchPcts[grades[job.companyIndex]] {
+			distance := near.measureDistance(index)
+			score := ranking.ComputeScore(matchPct, s.companies.feedback[job.companyIndex], distance, s.radiusKm)
+			top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[index].id})
 		}
-		distance := near.measureDistance(index)
-		score := ranking.ComputeScore(matchPct, s.feedback[job.companyIndex], distance, s.radiusKm)
-		top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[index].id})
 	}
 }
