@@ -1,6 +1,7 @@
 package search
 
 import (
+	"aaspaas/internal/geo"
 	"aaspaas/internal/ranking"
 )
 
