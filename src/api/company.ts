@@ -31,10 +31,6 @@ export function useCreateCompany() {
         user => user && { ...user, is_onboarded: true },
       );
     },
-    // After a lost response the company exists, and the account says so.
-    onError() {
-      queryClient.invalidateQueries({ queryKey: accountKey });
-    },
   });
 }
 

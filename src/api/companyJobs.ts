@@ -10,6 +10,7 @@ import { readData, useApi } from './client';
 import { companyKey } from './company';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { Job, JobInput } from './schema';
+import { useIdempotencyKeys } from './useIdempotencyKeys';
 
 const companyJobsKey = ['companyJobs'] as const;
 
@@ -70,11 +71,19 @@ export function useCompanyJob(id: string) {
 export function useSaveCompanyJob(id?: string) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const getIdempotencyKey = useIdempotencyKeys();
   return useMutation({
     mutationFn: (body: JobInput) =>
       id
         ? readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }))
-        : readData(api.POST('/jobs', { body })),
+        : readData(
+            api.POST('/jobs', {
+              params: {
+                header: { 'Idempotency-Key': getIdempotencyKey(body) },
+              },
+              body,
+            }),
+          ),
     onSuccess: job => queryClient.setQueryData(getJobKey(job.id), job),
     onSettled: () => invalidateCompanyJobs(queryClient),
   });

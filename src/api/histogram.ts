@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { readData, useApi } from './client';
+import { limits } from './limits';
 import type { Commute, JobHistogram, paths, TravelMode } from './schema';
 
 export type HistogramFilters = NonNullable<
@@ -35,4 +36,19 @@ export function getCommute(
   return histogram.commute_tables.find(
     table => table.travel_mode === travelMode,
   )?.estimates[radiusKm - 1];
+}
+
+/** Returns the largest radius whose edge is at most maxMinutes away or, if none is, the smallest radius. */
+export function findRadiusKm(
+  histogram: JobHistogram,
+  maxMinutes: number,
+  travelMode: TravelMode,
+): number {
+  const reachableRadii = histogram.steps
+    .map(step => step.radius_km)
+    .filter(radiusKm => {
+      const commute = getCommute(histogram, radiusKm, travelMode);
+      return commute && commute.minutes <= maxMinutes;
+    });
+  return Math.max(limits.RadiusKm.minimum, ...reachableRadii);
 }

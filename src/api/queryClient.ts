@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 
 import { ConnectionError } from './errors';
 
@@ -29,7 +29,15 @@ export const cursorPagingOptions = {
 };
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      // A write that got no response may still have happened, so any data may be old.
+      onError(error) {
+        if (error instanceof ConnectionError) {
+          queryClient.invalidateQueries();
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: 15_000,
@@ -44,4 +52,5 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }

@@ -85,7 +85,10 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
   );
 }
 
-interface RadioRowProps extends Pick<ListRowProps, 'title' | 'hint' | 'icon'> {
+interface RadioRowProps extends Pick<
+  ListRowProps,
+  'title' | 'hint' | 'icon' | 'disabled'
+> {
   isSelected: boolean;
   onPress(): void;
 }

@@ -9,6 +9,7 @@ import { Badge } from './Badge';
 import { RadiusSlider, type RadiusSliderProps } from './RadiusSlider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { TravelTimeChips } from './TravelTimeChips';
 
 const BAR_WIDTH_KM = 2;
 const MIN_BAR_HEIGHT = 3;
@@ -52,7 +53,17 @@ export function RadiusControl({
         )}
       </Row>
       {histogram && <HistogramBars histogram={histogram} radiusKm={value} />}
-      <RadiusSlider value={value} onChange={onChange} />
+      <Column gap="sm">
+        <RadiusSlider value={value} onChange={onChange} />
+        {histogram && (
+          <TravelTimeChips
+            value={value}
+            onChange={onChange}
+            histogram={histogram}
+            travelMode={travelMode}
+          />
+        )}
+      </Column>
     </Column>
   );
 }

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/render';
 import { SkillPicker } from './SkillPicker';
@@ -53,4 +54,17 @@ test('refuses a 21st skill and names the limit', async () => {
 
   expect(screen.getByText(/up to 20 skills/)).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('offline, a search drops the suggestions of the earlier one', async () => {
+  renderPicker([]);
+  await screen.findByText('Billing');
+  act(() => onlineManager.setOnline(false));
+
+  await userEvent.type(screen.getByLabelText('Skills'), 'Kites');
+
+  expect(
+    await screen.findByText(/No suggestions while offline/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Billing')).not.toBeOnTheScreen();
 });

@@ -118,7 +118,11 @@ function SkillSuggestions({
     searchText && debouncedText,
     selectedSkills,
   );
-  const labels = (suggestions.data?.items ?? [])
+  // While the request is paused, the data is that of an earlier search.
+  const isOutdated =
+    suggestions.isPaused && suggestions.isPlaceholderData && searchText !== '';
+  const items = isOutdated ? [] : (suggestions.data?.items ?? []);
+  const labels = items
     .map(skill => skill.label)
     .filter(label => !containsSkill(selectedSkills, label));
 
@@ -127,7 +131,11 @@ function SkillSuggestions({
       <Text variant="metaMedium" color="textSecondary">
         {suggestions.error
           ? getErrorMessage(suggestions.error)
-          : t('pickers:skills.tapToAdd')}
+          : t(
+              suggestions.isPaused && labels.length === 0
+                ? 'pickers:skills.offline'
+                : 'pickers:skills.tapToAdd',
+            )}
       </Text>
       <Row isWrapping>
         {suggestions.isLoading &&

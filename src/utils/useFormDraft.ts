@@ -11,19 +11,23 @@ export function useFormDraft<Values extends FieldValues>(
   const { accountStorage } = useSession();
   const { getValues, reset, subscribe } = form;
   const [defaultValues] = useState(() => getValues());
+  const [isLoading, setIsLoading] = useState(true);
   const [isRestored, setIsRestored] = useState(false);
   const isFinished = useRef(false);
 
   useEffect(() => {
-    accountStorage.getItem(storageKey).then(json => {
-      if (json) {
-        reset(
-          { ...defaultValues, ...JSON.parse(json) },
-          { keepDefaultValues: true },
-        );
-        setIsRestored(true);
-      }
-    });
+    accountStorage
+      .getItem(storageKey)
+      .then(json => {
+        if (json) {
+          reset(
+            { ...defaultValues, ...JSON.parse(json) },
+            { keepDefaultValues: true },
+          );
+          setIsRestored(true);
+        }
+      })
+      .finally(() => setIsLoading(false));
     return subscribe({
       formState: { values: true },
       callback({ values }) {
@@ -38,6 +42,7 @@ export function useFormDraft<Values extends FieldValues>(
   }, [accountStorage, storageKey, defaultValues, reset, subscribe]);
 
   return {
+    isLoading,
     isRestored,
     /** Returns the form to its defaults. */
     discardDraft() {

@@ -7,10 +7,17 @@ import {
 } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { buildHistogram, buildProfile } from '../../../test/builders/profile';
+import {
+  buildHistogram,
+  buildPlace,
+  buildProfile,
+} from '../../../test/builders/profile';
 import { pressControl } from '../../../test/controls';
 import { listRequests, refuse } from '../../../test/fakeApi';
-import { defaultServices } from '../../../test/fakeServices';
+import {
+  createMemoryStorage,
+  defaultServices,
+} from '../../../test/fakeServices';
 import { renderScreen } from '../../../test/render';
 import { emptyProfileForm } from '../profile/form/profileForm';
 import { SeekerOnboardingScreen } from './SeekerOnboardingScreen';
@@ -203,4 +210,60 @@ test('offers to sign out on the first step', async () => {
   await waitFor(async () =>
     expect(await services.tokenStore.getToken()).toBeNull(),
   );
+});
+
+test('shows no step until the draft has been read', async () => {
+  const storage = createMemoryStorage();
+  const readItem = jest.fn(key =>
+    key === DRAFT_KEY ? new Promise(() => {}) : storage.getItem(key),
+  );
+  renderStep('home', {
+    services: { storage: { ...storage, getItem: readItem } },
+  });
+
+  await waitFor(() => expect(readItem).toHaveBeenCalledWith(DRAFT_KEY));
+
+  expect(screen.queryByText(WORK_TITLE)).not.toBeOnTheScreen();
+});
+
+test('a home that was pinned offline is saved with the name of its area', async () => {
+  const { requests } = renderStep('travel', {
+    values: { home: { ...filledValues.home, label: 'Pinned location' } },
+    routes: { 'GET /places/reverse': buildPlace() },
+  });
+
+  await pressControl('Show 30 jobs');
+
+  await waitFor(() =>
+    expect(listRequests(requests, 'PUT /profile')[0].body.home_label).toBe(
+      'Kothrud, Pune, Maharashtra',
+    ),
+  );
+});
+
+test('a travel time sets the largest radius within it', async () => {
+  renderStep('travel');
+
+  await pressControl('45 min', 'radio');
+
+  expect(screen.getByText('up to about 44 min')).toBeOnTheScreen();
+});
+
+test('a chosen travel time outlasts a change of travel mode', async () => {
+  renderStep('travel');
+  await pressControl('45 min', 'radio');
+
+  await pressControl('Walk', 'radio');
+
+  expect(screen.getByText('3 km')).toBeOnTheScreen();
+});
+
+test('a radius from the slider outlasts a change of travel mode', async () => {
+  renderStep('travel');
+  await pressControl('45 min', 'radio');
+  fireEvent(screen.getByLabelText('Distance'), 'valueChange', 4);
+
+  await pressControl('Walk', 'radio');
+
+  expect(screen.getByText('4 km')).toBeOnTheScreen();
 });

@@ -20,7 +20,11 @@ const stepComponents: Record<Step, ComponentType> = {
 
 export function SeekerOnboardingScreen() {
   const { t } = useTranslation();
-  const { form, step, submitStep, goBack, skipHome } = useOnboarding();
+  const { form, step, isLoading, submitStep, goBack, skipHome } =
+    useOnboarding();
+  if (isLoading) {
+    return <Screen>{null}</Screen>;
+  }
   const StepComponent = stepComponents[step];
   return (
     <FormProvider {...form}>

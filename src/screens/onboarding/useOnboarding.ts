@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/errors';
+import { useReversePlace } from '../../api/places';
 import { useCreateProfile } from '../../api/profile';
 import { useCheckReferralCode } from '../../api/referrals';
 import { usePendingReferralCode } from '../../context/PendingLinkContext';
@@ -37,6 +39,7 @@ function findRefusedField(form: UseFormReturn<OnboardingValues>) {
 }
 
 export function useOnboarding() {
+  const { t } = useTranslation();
   const form = useForm<OnboardingValues>({
     defaultValues: { ...emptyProfileForm, step: 'work' },
   });
@@ -44,10 +47,14 @@ export function useOnboarding() {
     control: form.control,
     name: 'step',
   }).field;
-  const { isRestored, finishDraft } = useFormDraft('seekerOnboarding', form);
+  const { isLoading, isRestored, finishDraft } = useFormDraft(
+    'seekerOnboarding',
+    form,
+  );
   const linkCode = usePendingReferralCode();
   const checkReferralCode = useCheckReferralCode();
   const createProfile = useCreateProfile();
+  const reversePlace = useReversePlace();
 
   // Restoring the draft replaces every value, so the code is filled in again afterwards.
   useEffect(() => {
@@ -80,12 +87,24 @@ export function useOnboarding() {
     setStep('home');
   }
 
+  /** Names a home that was pinned without a connection. If that fails again, it keeps the generic label. */
+  async function nameHome(home: OnboardingValues['home']) {
+    if (home?.label !== t('pickers:location.unnamed')) {
+      return home;
+    }
+    return reversePlace.mutateAsync(home).then(
+      ({ label }) => ({ ...home, label }),
+      () => home,
+    );
+  }
+
   async function submitProfile({
     step: lastStep,
     ...values
   }: OnboardingValues) {
     try {
-      await createProfile.mutateAsync(toProfileInput(values));
+      const home = await nameHome(values.home);
+      await createProfile.mutateAsync(toProfileInput({ ...values, home }));
       finishDraft();
     } catch (error) {
       setServerError(form, toFormError(error));
@@ -103,6 +122,8 @@ export function useOnboarding() {
   return {
     form,
     step,
+    /** True until the saved step and values have been read. */
+    isLoading,
     /** Validates the mounted fields, which are those of the current step. */
     submitStep: form.handleSubmit(submitHandlers[step]),
     /** Undefined on the first step. */

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -12,6 +12,7 @@ import type {
   PayoutPreview,
   Wallet,
 } from '../../api/schema';
+import { useIdempotencyKeys } from '../../api/useIdempotencyKeys';
 import { formatNumber } from '../../utils/format';
 import { parseRupees } from '../../utils/parseRupees';
 import { setServerError } from '../../utils/setServerError';
@@ -42,11 +43,6 @@ function toPayoutInput(values: PayoutFormValues): PayoutInput {
     : { amount_inr, method, account_holder, account_number, ifsc };
 }
 
-/** The key must be unique within one account, and need not be secret. */
-function generateIdempotencyKey(): string {
-  return `${Date.now()}-${Math.random().toString(36).slice(2)}`;
-}
-
 /** Takes a payout from its form, through the server's preview, to its confirmation. */
 export function usePayoutForm(wallet: Wallet) {
   const form = useForm<PayoutFormValues>({
@@ -64,14 +60,7 @@ export function usePayoutForm(wallet: Wallet) {
   const createPayout = useCreatePayout();
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const keysByInput = useRef<Record<string, string>>({});
-
-  /** The same input keeps its key even if the confirmation is reopened, so no retry pays twice. */
-  function getIdempotencyKey(input: PayoutInput): string {
-    const inputText = JSON.stringify(input);
-    keysByInput.current[inputText] ??= generateIdempotencyKey();
-    return keysByInput.current[inputText];
-  }
+  const getIdempotencyKey = useIdempotencyKeys();
 
   const review = form.handleSubmit(values => {
     const input = toPayoutInput(values);

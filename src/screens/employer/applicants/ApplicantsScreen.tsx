@@ -13,8 +13,10 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RootScreenProps } from '../../../navigation/types';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
+import { formatJobName } from '../shared/formatJobName';
 import { JobActions } from '../shared/JobActions';
 import { ApplicantCard } from './ApplicantCard';
+import { FilledNotice } from './FilledNotice';
 import { NoApplicants } from './NoApplicants';
 import { StageFilter } from './StageFilter';
 import { useApplicantActions } from './useApplicantActions';
@@ -38,7 +40,7 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
 
   const header = (
     <ScreenHeader
-      title={job?.title}
+      title={job && formatJobName(job)}
       action={
         job && (
           <IconButton
@@ -74,6 +76,7 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
               onChange={setStage}
             />
           )}
+          {job && <FilledNotice job={job} />}
           <PagedList
             key={stage}
             query={{ ...applicants, refetch: refetchApplicants }}

@@ -4,7 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildApplicant,
   buildCompany,
+  buildCompanyJob,
   buildReceivedApplication,
+  buildStageCounts,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
 import { pressControl } from '../../../../test/controls';
@@ -188,4 +190,24 @@ test('a suspended company sees no applicant', async () => {
     await screen.findByText('Your company is suspended'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Priya Kale')).toBeNull();
+});
+
+test('the title names the branch', async () => {
+  renderApplicants();
+
+  expect(
+    await screen.findByText('Billing Executive · Kothrud'),
+  ).toBeOnTheScreen();
+});
+
+test('a job with a vacant opening is not called filled', async () => {
+  const job = buildCompanyJob({
+    openings: 3,
+    stage_counts: buildStageCounts({ hired: 2 }),
+  });
+  renderApplicants({}, { 'GET /company/jobs/job-1': job });
+
+  await screen.findByText('Hired 2');
+
+  expect(screen.queryByText(/Every opening is filled/)).not.toBeOnTheScreen();
 });

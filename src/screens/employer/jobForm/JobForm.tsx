@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { CloseJobButton } from './CloseJobButton';
 import { JobFormFooter } from './JobFormFooter';
 import { JobPreview } from './JobPreview';
 import { PaySection } from './PaySection';
@@ -14,7 +15,7 @@ import { type JobFormProps, useJobForm } from './useJobForm';
 import { WorkplaceSection } from './WorkplaceSection';
 
 export function JobForm(props: JobFormProps) {
-  const { company, mode } = props;
+  const { company, mode, source } = props;
   const { t } = useTranslation();
   const jobForm = useJobForm(props);
   const { control, draft } = jobForm;
@@ -47,6 +48,7 @@ export function JobForm(props: JobFormProps) {
         />
         <PaySection control={control} />
         <JobPreview control={control} company={company} />
+        {mode === 'edit' && source && <CloseJobButton job={source} />}
       </ScrollContent>
     </Screen>
   );

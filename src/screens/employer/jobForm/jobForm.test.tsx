@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCompany,
@@ -183,4 +183,20 @@ test('saving is disabled offline, with the reason', async () => {
   expect(
     screen.getByText('Connect to the internet to do this.'),
   ).toBeOnTheScreen();
+});
+
+test('an open job can be closed from its form, which then leaves', async () => {
+  const { requests } = renderEmployerApp({ 'PATCH /jobs/job-1': echoJob });
+  await openJobForm(/Edit job/);
+  await pressControl('Close job');
+  await screen.findByText('Close this job?');
+
+  await pressControl('Close job');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Job title')).not.toBeOnTheScreen(),
+  );
+  expect(listBodies(requests, 'PATCH /jobs/job-1')).toEqual([
+    { status: 'closed' },
+  ]);
 });

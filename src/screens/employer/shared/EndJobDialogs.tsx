@@ -13,10 +13,14 @@ import { countActiveApplicants } from './stageCounts';
 
 interface EndJobDialogProps extends DialogProps {
   job: Job;
-  onHidden(): void;
+  onHidden?(): void;
 }
 
-export function CloseJobDialog({ job, ...modalProps }: EndJobDialogProps) {
+export function CloseJobDialog({
+  job,
+  onJobClosed,
+  ...modalProps
+}: EndJobDialogProps & { onJobClosed?(): void }) {
   const { t } = useTranslation();
   const toast = useToast();
   const closeJob = useCloseJob(job.id);
@@ -31,6 +35,7 @@ export function CloseJobDialog({ job, ...modalProps }: EndJobDialogProps) {
   function finishClosing() {
     toast.showSuccess(t('employer:close.done'));
     modalProps.onClose();
+    onJobClosed?.();
   }
 
   return (

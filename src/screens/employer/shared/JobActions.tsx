@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
 import type { Tone } from '../../../theme';
 import { CloseJobDialog, DeleteDraftDialog } from './EndJobDialogs';
+import { formatJobName } from './formatJobName';
 
 type JobAction = 'edit' | 'duplicate' | 'findPeople' | 'close' | 'delete';
 
@@ -61,7 +62,11 @@ export function JobActions({ job, onFinish }: { job: Job; onFinish(): void }) {
     return <Dialog {...modalProps} job={job} onHidden={onFinish} />;
   }
   return (
-    <Sheet {...modalProps} title={job.title} onHidden={runSelectedAction}>
+    <Sheet
+      {...modalProps}
+      title={formatJobName(job)}
+      onHidden={runSelectedAction}
+    >
       <Column>
         {actionsByStatus[job.status].map(action => (
           <ListRow

@@ -13,6 +13,7 @@ import {
 } from '../../../components/travelModes';
 import { createStylesHook, radius, spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
+import { CurrentCommutePrompt } from './CurrentCommutePrompt';
 import { EstimateSheet } from './EstimateSheet';
 
 /** The hours that this job would save a month or, when it saves none, the hours that it would take. */
@@ -78,6 +79,7 @@ export function CommuteSection({ detail }: { detail: JobDetail }) {
           </Row>
         </Row>
       </Touchable>
+      <CurrentCommutePrompt />
       <EstimateSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

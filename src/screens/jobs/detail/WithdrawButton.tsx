@@ -38,7 +38,8 @@ export function WithdrawButton({ application }: { application: Application }) {
         />
       )}
       <ConfirmDialog
-        isVisible={isDialogVisible}
+        // After a lost response, the reloaded application shows that the withdrawal happened.
+        isVisible={isDialogVisible && application.stage !== 'withdrawn'}
         isDestructive
         icon="undo-variant"
         title={t('applications:withdraw.title')}

@@ -184,3 +184,41 @@ describe('application', () => {
     );
   });
 });
+
+test('does not ask for a current commute that the profile has', async () => {
+  renderDetail(
+    {},
+    {
+      routes: { 'GET /profile': buildProfile({ current_commute_minutes: 5 }) },
+    },
+  );
+
+  await screen.findByText(/in a straight line/);
+
+  expect(
+    screen.queryByText('See the time you would save'),
+  ).not.toBeOnTheScreen();
+});
+
+test('the confirmation closes when a withdrawal happened but its response was lost', async () => {
+  let application = buildApplication();
+  const routes = {
+    'GET /health': {},
+    'GET /applications/application-1': () => application,
+    'PATCH /applications/application-1'() {
+      application = buildApplication({
+        stage: 'withdrawn',
+        allowed_stages: [],
+      });
+      throw new TypeError('connection reset');
+    },
+  };
+  renderApplication({}, { routes });
+  await pressControl('Withdraw');
+
+  await pressControl('Withdraw application');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Keep it')).not.toBeOnTheScreen(),
+  );
+});
