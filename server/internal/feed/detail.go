@@ -3,7 +3,6 @@ package feed
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -56,7 +55,7 @@ func (s *Service) ListDetails(ctx context.Context, seekerID uuid.UUID, jobIDs []
 func (s *Service) buildDetail(card Card, seeker *profile.Profile) Detail {
 	detail := Detail{
 		Card:                  card,
-		ShareURL:              fmt.Sprintf("%s/j/%s?ref=%s", strings.TrimSuffix(s.PublicURL, "/"), card.ID, seeker.ReferralCode),
+		ShareURL:              fmt.Sprintf("%s/j/%s?ref=%s", s.PublicURL, card.ID, seeker.ReferralCode),
 		RadiusKm:              seeker.RadiusKm,
 		CurrentCommuteMinutes: seeker.CurrentCommuteMinutes,
 	}

@@ -14,11 +14,12 @@ import (
 const (
 	maxZoom    = 18
 	tileSizeDp = 256
-	// pinSpacingDp keeps pins of up to 60 dp apart, horizontally or vertically.
-	pinSpacingDp = 64
-	bucketSizeDp = 48
+	// pinSpacingDp keeps round pins of up to 60 dp from overlapping.
+	pinSpacingDp = 61
+	// bucketSizeDp is a little over a third of the spacing, so that pins three buckets apart both stay.
+	bucketSizeDp = 22
 	// maxBucketsPerSide bounds the response when the viewport is absent or larger than a screen.
-	maxBucketsPerSide = 32
+	maxBucketsPerSide = 48
 )
 
 // Cluster is one pin of the map.
@@ -48,7 +49,7 @@ func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, vie
 	leastSeparable := measureDp(pinSpacingDp, maxZoom, latitude)
 	for index := range clusters {
 		bounds := clusters[index].Bounds
-		clusters[index].IsSingleSpot = zoom == maxZoom || leastSeparable.covers(bounds.North-bounds.South, bounds.East-bounds.West)
+		clusters[index].IsSingleSpot = zoom == maxZoom || leastSeparable.measureSquared(bounds.North-bounds.South, bounds.East-bounds.West) < 1
 	}
 	return clusters, err
 }
@@ -72,25 +73,40 @@ func measureDp(sizeDp float64, zoom int, latitude float64) extent {
 	return extent{lat: lng * math.Cos(latitude*math.Pi/180), lng: lng}
 }
 
-func (e extent) covers(latSpan, lngSpan float64) bool {
-	return math.Abs(latSpan) < e.lat && math.Abs(lngSpan) < e.lng
+// measureSquared returns the squared length of a diagonal, in multiples of the extent.
+func (e extent) measureSquared(latSpan, lngSpan float64) float64 {
+	height, width := latSpan/e.lat, lngSpan/e.lng
+	return height*height + width*width
 }
 
-// mergeOverlapping adds each cluster to a larger one within spacing. That one stays in position, so no new overlap arises.
+// mergeOverlapping keeps the largest clusters that are spacing apart, and adds each other one to the nearest of those.
+// A kept cluster stays in position, so no new overlap arises.
 func mergeOverlapping(clusters []Cluster, spacing extent) []Cluster {
 	slices.SortStableFunc(clusters, func(a, b Cluster) int { return cmp.Compare(b.JobCount, a.JobCount) })
-	var merged []Cluster
+	var kept, overlapping []Cluster
 	for _, cluster := range clusters {
-		index := slices.IndexFunc(merged, func(other Cluster) bool {
-			return spacing.covers(other.Point.Lat-cluster.Point.Lat, other.Point.Lng-cluster.Point.Lng)
-		})
-		if index < 0 {
-			merged = append(merged, cluster)
-			continue
+		if findNearestWithin(kept, cluster.Point, spacing) == nil {
+			kept = append(kept, cluster)
+		} else {
+			overlapping = append(overlapping, cluster)
 		}
-		larger := &merged[index]
-		larger.JobCount += cluster.JobCount
-		larger.Bounds, larger.SalaryMax, larger.JobID = larger.Bounds.Union(cluster.Bounds), max(larger.SalaryMax, cluster.SalaryMax), nil
 	}
-	return merged
+	for _, cluster := range overlapping {
+		nearest := findNearestWithin(kept, cluster.Point, spacing)
+		nearest.JobCount += cluster.JobCount
+		nearest.Bounds, nearest.SalaryMax, nearest.JobID = nearest.Bounds.Union(cluster.Bounds), max(nearest.SalaryMax, cluster.SalaryMax), nil
+	}
+	return kept
+}
+
+// findNearestWithin returns nil when every cluster is at least spacing from point.
+func findNearestWithin(clusters []Cluster, point geo.Point, spacing extent) (nearest *Cluster) {
+	leastGap := 1.0
+	for index := range clusters {
+		other := &clusters[index]
+		if gap := spacing.measureSquared(other.Point.Lat-point.Lat, other.Point.Lng-point.Lng); gap < leastGap {
+			nearest, leastGap = other, gap
+		}
+	}
+	return nearest
 }

@@ -34,7 +34,7 @@ func TestClustersAreAtLeast60DpApart(t *testing.T) {
 			for _, other := range clusters[:index] {
 				x, y := projectToDp(cluster.Point, zoom)
 				otherX, otherY := projectToDp(other.Point, zoom)
-				if gap := max(math.Abs(x-otherX), math.Abs(y-otherY)); gap < 60 {
+				if gap := math.Hypot(x-otherX, y-otherY); gap < 60 {
 					t.Fatalf("pins at %v and %v are %.1f dp apart at zoom %d", cluster.Point, other.Point, gap, zoom)
 				}
 			}
@@ -45,4 +45,18 @@ func TestClustersAreAtLeast60DpApart(t *testing.T) {
 func projectToDp(point geo.Point, zoom int) (x, y float64) {
 	worldSize := 256 * math.Exp2(float64(zoom))
 	return worldSize * point.Lng / 360, worldSize * math.Asinh(math.Tan(point.Lat*math.Pi/180)) / (2 * math.Pi)
+}
+
+func TestClustersSpreadOverDenseCircle(t *testing.T) {
+	f := newFixture(t)
+	f.execute(insertJobsSQL, f.insertCompany("Sahyadri Mart"), 500)
+	f.execute(`SELECT setseed(0); UPDATE jobs SET lat = lat + 0.2 * (random() - 0.5), lng = lng + 0.2 * (random() - 0.5)`)
+
+	// The circle is 276 dp wide at this zoom.
+	clusters, err := f.index.ClusterJobs(t.Context(), JobFilter{Circle: geo.Circle{Centre: kothrud, RadiusKm: 10}}, 11, nil)
+
+	requireNoError(t, err)
+	if len(clusters) < 12 {
+		t.Errorf("%d clusters; expected at least 12", len(clusters))
+	}
 }
