@@ -1,4 +1,6 @@
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import './failOnConsole';
+
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -10,16 +12,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Cache expiry timers last for days, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    timer.unref?.();
-    return timer;
-  },
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: timer => clearInterval(timer),
+beforeEach(() => {
+  // Time passes only while a test waits, so no result depends on the date or the load of the machine.
+  jest.useFakeTimers({
+    now: Date.parse('2027-01-10T11:00:00+05:30'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  onlineManager.setOnline(true);
 });
-
-beforeEach(() => onlineManager.setOnline(true));

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSession } from '../context/SessionContext';
+import { cacheResponse } from './cacheUpdates';
 import { readData, useApi } from './client';
 import { persistedQueryOptions } from './queryClient';
 import type { OtpVerification, Role } from './schema';
@@ -40,7 +41,7 @@ export function useSetRole() {
   return useMutation({
     mutationFn: (role: Role) =>
       readData(api.PUT('/account/role', { body: { role } })),
-    onSuccess: user => queryClient.setQueryData(accountKey, user),
+    onSuccess: user => cacheResponse(queryClient, accountKey, user),
   });
 }
 

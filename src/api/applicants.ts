@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { updatePagedItems } from './cacheUpdates';
 import { readData, useApi } from './client';
 import { invalidateCompanyJobs } from './companyJobs';
 import { cursorPagingOptions } from './queryClient';
@@ -16,7 +17,6 @@ import type {
   Stage,
   StageChange,
 } from './schema';
-import { updatePagedItems } from './updatePagedItems';
 
 // These queries hold other people's phone numbers, so none is persisted.
 const applicantsKey = ['applicants'] as const;

@@ -27,7 +27,7 @@ export function createApiClient({
   onUnauthorized,
   onUnreachable,
 }: ClientOptions): ApiClient {
-  const client = createClient<paths>({
+  return createClient<paths>({
     baseUrl: services.apiUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : undefined,
     async fetch(request) {
@@ -48,7 +48,6 @@ export function createApiClient({
       }
     },
   });
-  return client;
 }
 
 async function sendRequest(

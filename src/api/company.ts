@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { ImageFile } from '../services/types';
 import { accountKey } from './account';
+import { cacheResponse } from './cacheUpdates';
 import { readData, toImageUpload, useApi } from './client';
 import { persistedQueryOptions } from './queryClient';
 import type { CompanyInput, User } from './schema';
@@ -39,7 +40,7 @@ export function useUpdateCompany() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: CompanyInput) => readData(api.PUT('/company', { body })),
-    onSuccess: company => queryClient.setQueryData(companyKey, company),
+    onSuccess: company => cacheResponse(queryClient, companyKey, company),
   });
 }
 
@@ -49,6 +50,6 @@ export function useSetCompanyLogo() {
   return useMutation({
     mutationFn: (file: ImageFile) =>
       readData(api.PUT('/company/logo', toImageUpload(file))),
-    onSuccess: company => queryClient.setQueryData(companyKey, company),
+    onSuccess: company => cacheResponse(queryClient, companyKey, company),
   });
 }

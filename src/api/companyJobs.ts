@@ -10,6 +10,7 @@ import { readData, useApi } from './client';
 import { companyKey } from './company';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { Job, JobInput } from './schema';
+import { talentKey } from './talent';
 import { useIdempotencyKeys } from './useIdempotencyKeys';
 
 const companyJobsKey = ['companyJobs'] as const;
@@ -84,7 +85,11 @@ export function useSaveCompanyJob(id?: string) {
               body,
             }),
           ),
-    onSuccess: job => queryClient.setQueryData(getJobKey(job.id), job),
+    onSuccess(job) {
+      queryClient.setQueryData(getJobKey(job.id), job);
+      // Matches in talent search are computed from the job.
+      queryClient.invalidateQueries({ queryKey: talentKey });
+    },
     onSettled: () => invalidateCompanyJobs(queryClient),
   });
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { readData, useApi } from './client';
+import { jobsKey } from './jobs';
 import { limits } from './limits';
 import type { Commute, JobHistogram, paths, TravelMode } from './schema';
 
@@ -15,7 +16,7 @@ export function useJobHistogram(
 ) {
   const api = useApi();
   return useQuery({
-    queryKey: ['jobs', 'histogram', filters],
+    queryKey: [...jobsKey, 'histogram', filters],
     queryFn: () =>
       readData(api.GET('/jobs/histogram', { params: { query: filters } })),
     enabled: isEnabled,

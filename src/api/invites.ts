@@ -34,7 +34,8 @@ export function useDeclineInvite() {
   return useMutation({
     mutationFn: (id: string) =>
       api.POST('/invites/{id}/decline', { params: { path: { id } } }),
-    onSuccess() {
+    // A refusal means that the invite was answered elsewhere, or that its job has closed.
+    onSettled() {
       queryClient.invalidateQueries({ queryKey: invitesKey });
     },
   });

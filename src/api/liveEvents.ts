@@ -17,10 +17,10 @@ const changedKeyRoots: Record<NotificationType, string[]> = {
   invite: ['invites'],
   referral_reward: ['wallet', 'referrals'],
   payout_result: ['wallet', 'payouts'],
-  new_applicant: ['companyJobs', 'applicants', 'talent'],
-  application_withdrawn: ['companyJobs', 'applicants'],
-  company_status: ['company', 'companyJobs'],
-  dispute_result: ['jobs', 'wallet', 'referrals'],
+  new_applicant: ['company', 'companyJobs', 'applicants', 'talent'],
+  application_withdrawn: ['company', 'companyJobs', 'applicants'],
+  company_status: ['company', 'companyJobs', 'applicants', 'talent'],
+  dispute_result: ['jobs', 'wallet', 'referrals', 'payouts'],
 };
 
 const allKeyRoots = Object.values(changedKeyRoots).flat();

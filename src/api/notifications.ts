@@ -1,10 +1,10 @@
 import {
-  type InfiniteData,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { updatePages } from './cacheUpdates';
 import { readData, useApi } from './client';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { NotificationPage } from './schema';
@@ -17,10 +17,8 @@ export function useNotifications() {
     ...persistedQueryOptions,
     ...cursorPagingOptions,
     queryKey: notificationsKey,
-    queryFn: ({ pageParam }) =>
-      readData(
-        api.GET('/notifications', { params: { query: { cursor: pageParam } } }),
-      ),
+    queryFn: ({ pageParam: cursor }) =>
+      readData(api.GET('/notifications', { params: { query: { cursor } } })),
   });
 }
 
@@ -41,23 +39,15 @@ export function useMarkRead() {
           }),
     async onMutate(target) {
       await queryClient.cancelQueries({ queryKey: notificationsKey });
-      queryClient.setQueryData<InfiniteData<NotificationPage>>(
-        notificationsKey,
-        data =>
-          data && {
-            ...data,
-            pages: data.pages.map(page => ({
-              ...page,
-              unread_count:
-                target === 'all' ? 0 : Math.max(page.unread_count - 1, 0),
-              items: page.items.map(item =>
-                target === 'all' || item.id === target.id
-                  ? { ...item, read: true }
-                  : item,
-              ),
-            })),
-          },
-      );
+      updatePages<NotificationPage>(queryClient, notificationsKey, page => ({
+        ...page,
+        unread_count: target === 'all' ? 0 : Math.max(page.unread_count - 1, 0),
+        items: page.items.map(item =>
+          target === 'all' || item.id === target.id
+            ? { ...item, read: true }
+            : item,
+        ),
+      }));
     },
     onSettled() {
       queryClient.invalidateQueries({ queryKey: notificationsKey });

@@ -2,14 +2,18 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { ImageFile } from '../services/types';
 import { accountKey } from './account';
+import { applicationsKey } from './applications';
+import { cacheResponse } from './cacheUpdates';
 import { readData, toImageUpload, useApi } from './client';
+import { invitesKey } from './invites';
+import { jobsKey } from './jobs';
 import { persistedQueryOptions } from './queryClient';
 import type { Profile, ProfileInput, ProfilePatch, User } from './schema';
 
 const profileKey = ['profile'] as const;
 
 /** The account holds the e-mail state; the others hold distances, minutes and matches. */
-const dependentKeys = [accountKey, ['jobs'], ['invites'], ['applications']];
+const dependentKeys = [accountKey, jobsKey, invitesKey, applicationsKey];
 
 export function useProfile() {
   const api = useApi();
@@ -45,8 +49,8 @@ export function useUpdateProfile() {
     scope: { id: 'profile' },
     mutationFn: (body: ProfilePatch) =>
       readData(api.PATCH('/profile', { body })),
-    onSuccess(profile) {
-      queryClient.setQueryData(profileKey, profile);
+    async onSuccess(profile) {
+      await cacheResponse(queryClient, profileKey, profile);
       for (const queryKey of dependentKeys) {
         queryClient.invalidateQueries({ queryKey });
       }
@@ -65,6 +69,6 @@ export function useSetProfilePhoto() {
           ? api.PUT('/profile/photo', toImageUpload(file))
           : api.DELETE('/profile/photo'),
       ),
-    onSuccess: profile => queryClient.setQueryData(profileKey, profile),
+    onSuccess: profile => cacheResponse(queryClient, profileKey, profile),
   });
 }

@@ -1,4 +1,5 @@
 import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { ConnectionError } from './errors';
 
@@ -9,7 +10,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+export const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
 
 /** Spread into the options of a query whose data must survive a restart. */
 export const persistedQueryOptions = {

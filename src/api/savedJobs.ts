@@ -50,8 +50,13 @@ export function useSetJobSaved(jobId: string) {
         updateCachedJobCards(queryClient, jobId, {
           is_saved: error ? !isSaved : isSaved,
         });
-        restartJobRequests(queryClient);
-        queryClient.invalidateQueries({ queryKey: savedJobsKey });
+        if (error) {
+          // The server's value is unknown after a timeout, or when an earlier tap failed too.
+          queryClient.invalidateQueries({ queryKey: jobsKey });
+        } else {
+          restartJobRequests(queryClient);
+          queryClient.invalidateQueries({ queryKey: savedJobsKey });
+        }
       }
     },
   });

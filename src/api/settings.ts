@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { usePreferences } from '../context/PreferencesContext';
 import { useSession } from '../context/SessionContext';
+import { cacheResponse } from './cacheUpdates';
 import { readData, useApi } from './client';
 import { useIsOnline } from './connection';
 import { persistedQueryOptions } from './queryClient';
@@ -27,10 +28,7 @@ export function useUpdateAccountSettings() {
     scope: { id: 'settings' },
     mutationFn: (body: AccountSettingsPatch) =>
       readData(api.PATCH('/account/settings', { body })),
-    async onSuccess(settings) {
-      await queryClient.cancelQueries({ queryKey: settingsKey });
-      queryClient.setQueryData(settingsKey, settings);
-    },
+    onSuccess: settings => cacheResponse(queryClient, settingsKey, settings),
   });
 }
 

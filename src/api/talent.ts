@@ -7,10 +7,10 @@ import {
 } from '@tanstack/react-query';
 
 import type { Position } from '../utils/geo';
+import { updatePagedItems } from './cacheUpdates';
 import { readData, useApi } from './client';
 import { cursorPagingOptions } from './queryClient';
 import type { InviteInput, Talent } from './schema';
-import { updatePagedItems } from './updatePagedItems';
 
 export interface TalentQuery extends Position {
   radius_km: number;
@@ -18,8 +18,10 @@ export interface TalentQuery extends Position {
   job_id?: string;
 }
 
+export const talentKey = ['talent'] as const;
+
 function getSearchesKey(jobId?: string) {
-  return ['talent', 'search', jobId ?? 'none'] as const;
+  return [...talentKey, 'search', jobId ?? 'none'] as const;
 }
 
 /** Sends no request until query has a skill. */
@@ -38,7 +40,7 @@ export function useTalentSearch(query: TalentQuery) {
 export function useTalentCounts(query: Position & { skills: string[] }) {
   const api = useApi();
   return useQuery({
-    queryKey: ['talent', 'counts', query],
+    queryKey: [...talentKey, 'counts', query],
     queryFn: () => readData(api.GET('/talent/counts', { params: { query } })),
   });
 }

@@ -3,9 +3,11 @@ import { useState } from 'react';
 
 import { buildPlace } from '../../test/builders/profile';
 import { pressControl } from '../../test/controls';
+import { createDeferred } from '../../test/deferred';
 import { refuse } from '../../test/fakeApi';
 import { defaultServices } from '../../test/fakeServices';
 import { renderScreen } from '../../test/render';
+import { advanceTime } from '../../test/time';
 import { LocationPicker } from './LocationPicker';
 
 const kothrud = buildPlace();
@@ -107,23 +109,20 @@ test('does not accept a GPS position outside India', async () => {
 });
 
 test('a late GPS fix does not replace the place picked meanwhile', async () => {
-  let resolveFix;
-  const fix = new Promise(resolve => (resolveFix = resolve));
+  const fix = createDeferred();
   const { onChange } = renderPicker({
     routes: {
       'GET /places': { items: [baner] },
       'GET /places/reverse': kothrud,
     },
-    services: { location: { getPosition: () => fix } },
+    services: { location: { getPosition: () => fix.promise } },
   });
   await pressGps();
   await search('Baner');
   await userEvent.press(await screen.findByText('Baner'));
 
-  await act(async () => {
-    resolveFix({ outcome: 'found', position: kothrud });
-    await new Promise(resolve => setTimeout(resolve, 100));
-  });
+  fix.resolve({ outcome: 'found', position: kothrud });
+  await advanceTime();
 
   expect(onChange).toHaveBeenCalledTimes(1);
 });

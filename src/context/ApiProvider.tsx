@@ -68,7 +68,13 @@ function SessionCache({ children }: { children: ReactNode }) {
     i18n.on('languageChanged', invalidateAll);
     return () => {
       i18n.off('languageChanged', invalidateAll);
-      queryClient.clear();
+    };
+  }, [queryClient]);
+
+  useEffect(() => {
+    // Android unmounts the app on Back. Clearing before the persister has unsubscribed would store an empty cache.
+    return () => {
+      Promise.resolve().then(() => queryClient.clear());
     };
   }, [queryClient]);
 

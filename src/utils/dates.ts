@@ -1,8 +1,11 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { minutesToHours } from 'date-fns/minutesToHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { TFunction } from 'i18next';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const IST_OFFSET_MINUTES = 330;
 
 /** Formats how long ago time was: "12 min ago", "2 days ago". */
 export function formatTimeAgo(t: TFunction, time: string | number): string {
@@ -10,29 +13,33 @@ export function formatTimeAgo(t: TFunction, time: string | number): string {
   if (minuteCount < 1) {
     return t('common:time.justNow');
   }
-  if (minuteCount < MINUTES_PER_HOUR) {
+  if (minuteCount < minutesInHour) {
     return t('common:time.minutesAgo', { count: minuteCount });
   }
-  if (minuteCount < MINUTES_PER_DAY) {
-    return t('common:time.hoursAgo', {
-      count: Math.floor(minuteCount / MINUTES_PER_HOUR),
-    });
+  if (minuteCount < minutesInDay) {
+    return t('common:time.hoursAgo', { count: minutesToHours(minuteCount) });
   }
   return t('common:time.daysAgo', {
-    count: Math.floor(minuteCount / MINUTES_PER_DAY),
+    count: Math.floor(minuteCount / minutesInDay),
   });
 }
 
-const IST_OFFSET_MINUTES = 330;
-
-/** Returns a Date whose UTC fields are the IST wall-clock fields of time, whatever the zone of the phone. */
+/**
+ * Returns a Date whose UTC fields are the IST wall-clock fields of time.
+ * date-fns reads calendar fields in the zone of the phone, and its zone add-on depends on Intl, which is partial in Hermes.
+ */
 function shiftToIst(time: string | number): Date {
-  return new Date(new Date(time).getTime() + IST_OFFSET_MINUTES * 60_000);
+  return addMinutes(time, IST_OFFSET_MINUTES);
 }
 
 /** Returns the IST midnight that starts the day of time, in milliseconds since the epoch. */
-export function getIstDayStart(time: number): number {
-  return shiftToIst(time).setUTCHours(0, 0, 0, 0) - IST_OFFSET_MINUTES * 60_000;
+export function getIstDayStart(time: string | number): number {
+  const shiftedMidnight = shiftToIst(time).setUTCHours(0, 0, 0, 0);
+  return subMinutes(shiftedMidnight, IST_OFFSET_MINUTES).getTime();
+}
+
+export function isTodayInIst(time: string | number): boolean {
+  return getIstDayStart(time) === getIstDayStart(Date.now());
 }
 
 /** Formats the IST day: "12 Jan". */

@@ -5,6 +5,7 @@ import {
   buildInvite,
 } from '../../../test/builders/applications';
 import { buildJobCard, buildPage } from '../../../test/builders/jobs';
+import { pressControl } from '../../../test/controls';
 import { refuse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { createSeekerRoutes } from '../../../test/seekerRoutes';
@@ -54,4 +55,19 @@ test('shows the refusal of an accepted invite', async () => {
   await userEvent.press(await screen.findByText('Accept and apply'));
 
   expect(await screen.findByText('This job has closed.')).toBeOnTheScreen();
+});
+
+test('an invite that can no longer be declined leaves the list', async () => {
+  const invites = [buildInvite()];
+  renderSection('invites', {
+    'GET /invites': () => buildPage(invites),
+    'POST /invites/invite-1/decline'() {
+      invites.pop();
+      return refuse(409, 'This invite was already answered.')();
+    },
+  });
+
+  await pressControl('Decline');
+
+  expect(await screen.findByText('No invites right now')).toBeOnTheScreen();
 });

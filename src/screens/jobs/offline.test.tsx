@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildApplication } from '../../../test/builders/applications';
 import { buildJobCard, buildPage } from '../../../test/builders/jobs';
 import { renderApp } from '../../../test/render';
 import { createSeekerRoutes } from '../../../test/seekerRoutes';
+import { advanceTime } from '../../../test/time';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 
 const job = buildJobCard();
@@ -39,12 +40,11 @@ async function restartApp(services) {
     expect(cache).toContain('share_url');
     expect(cache).toContain('loadedJobSearch');
   });
-  const storedCache = await storage.getItem('account:queries');
+  // Android unmounts the app on Back, and its timers keep running.
   screen.unmount();
-  renderApp({ services, storedItems: { 'account:queries': storedCache } });
+  await advanceTime(5000);
+  renderApp({ services: { ...services, storage } });
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe.each(Object.entries(outages))('after a restart %s', (_, services) => {
   test('the last feed shows under the banner', async () => {
@@ -82,14 +82,9 @@ test('a search that is not cached leads back to the last feed', async () => {
 });
 
 test('the cached feed shows before any response arrives', async () => {
-  let failRequests;
-  const response = new Promise((_, reject) => (failRequests = reject));
-
-  await restartApp({ fetch: () => response });
+  await restartApp({ fetch: neverRespond });
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();
-  // Ends the requests, whose timeouts would outlive the test.
-  await act(async () => failRequests(new TypeError('connection closed')));
 });
 
 test('the details of a feed page load in one request', async () => {
@@ -122,13 +117,12 @@ test('the feed loads by itself when the server answers again', async () => {
 });
 
 test('a feed that takes 15 seconds offers Retry', async () => {
-  jest.useFakeTimers();
   const searchJobs = jest.fn(() => buildPage([job]));
   searchJobs.mockImplementationOnce(neverRespond);
   renderApp({ routes: { ...createSeekerRoutes(), 'GET /jobs': searchJobs } });
   await waitFor(() => expect(searchJobs).toHaveBeenCalled());
 
-  await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+  await advanceTime(REQUEST_TIMEOUT_MS);
   await userEvent.press(await screen.findByText('Retry'));
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();

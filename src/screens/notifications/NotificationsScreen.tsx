@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +19,7 @@ import { CardListSkeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../context/ToastContext';
+import { isTodayInIst } from '../../utils/dates';
 import { getDestination } from './destination';
 import { NotificationRow } from './NotificationRow';
 
@@ -53,7 +53,7 @@ function getNotificationKey(notification: Notification) {
 }
 
 function getGroup(notification: Notification) {
-  return isToday(notification.created_at) ? 'today' : 'earlier';
+  return isTodayInIst(notification.created_at) ? 'today' : 'earlier';
 }
 
 function NotificationList() {

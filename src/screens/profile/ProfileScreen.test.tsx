@@ -3,8 +3,11 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders/account';
 import { buildProfile } from '../../../test/builders/profile';
+import { pressControl } from '../../../test/controls';
+import { createDeferred } from '../../../test/deferred';
 import { refuse } from '../../../test/fakeApi';
 import { renderApp, renderScreen } from '../../../test/render';
+import { advanceTime } from '../../../test/time';
 import { ProfileScreen } from './ProfileScreen';
 
 function renderProfile(routes = {}, services = {}) {
@@ -110,4 +113,27 @@ test('leaving an editor with changes asks first', async () => {
   await userEvent.press(screen.getByLabelText('Back'));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a refresh that started before a save does not undo it', async () => {
+  const oldResponse = createDeferred();
+  const getProfile = jest
+    .fn(() => oldResponse.promise)
+    .mockReturnValueOnce(buildProfile());
+  renderProfile({
+    'GET /profile': getProfile,
+    'PATCH /profile': buildProfile({ discoverable: true }),
+  });
+  await screen.findByRole('switch');
+  await advanceTime(60_000);
+  act(() => onlineManager.setOnline(false));
+  act(() => onlineManager.setOnline(true));
+  await pressControl(/Discoverable/, 'switch');
+  await advanceTime();
+
+  oldResponse.resolve(buildProfile({ discoverable: false }));
+  await advanceTime();
+
+  expect(getProfile).toHaveBeenCalledTimes(2);
+  expect(screen.getByRole('switch')).toBeChecked();
 });

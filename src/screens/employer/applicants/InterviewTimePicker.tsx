@@ -12,6 +12,7 @@ import {
   formatTimeOfDay,
   formatWeekday,
   getIstDayStart,
+  isTodayInIst,
 } from '../../../utils/dates';
 import { listInterviewDays, listInterviewTimes } from './interviewSlots';
 
@@ -53,7 +54,7 @@ export function InterviewTimePicker({
             <Slot
               key={day}
               caption={
-                day === getIstDayStart(now)
+                isTodayInIst(day)
                   ? t('hiring:interview.today')
                   : formatWeekday(t, day)
               }

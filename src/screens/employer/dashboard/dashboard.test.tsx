@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import {
+  createFakePushChannel,
+  createTestEvent,
+} from '../../../../dev/fakePushChannel';
 import {
   buildCompany,
   buildCompanyJob,
@@ -88,4 +92,19 @@ test('a deleted draft leaves the list', async () => {
   expect(
     await screen.findByText('Hire from your neighbourhood'),
   ).toBeOnTheScreen();
+});
+
+test('a new applicant raises the number to review', async () => {
+  const pushChannel = createFakePushChannel();
+  const company = buildCompany({ unreviewed_applicant_count: 41 });
+  renderEmployerApp(
+    { 'GET /company': () => company },
+    { services: { pushChannel } },
+  );
+  await screen.findByText('41');
+
+  company.unreviewed_applicant_count = 42;
+  act(() => pushChannel.emit(createTestEvent('new_applicant')));
+
+  expect(await screen.findByText('42')).toBeOnTheScreen();
 });

@@ -4,11 +4,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCompany,
   buildCompanyJob,
+  buildTalent,
 } from '../../../../test/builders/company';
 import { buildPage } from '../../../../test/builders/jobs';
+import { buildPlace } from '../../../../test/builders/profile';
 import { fillField, pressControl } from '../../../../test/controls';
+import { createDeferred } from '../../../../test/deferred';
 import { renderEmployerApp } from '../../../../test/employer';
 import { listBodies, refuse } from '../../../../test/fakeApi';
+import { advanceTime } from '../../../../test/time';
 import { limits } from '../../../api/limits';
 
 const echoJob = request => buildCompanyJob(request.body);
@@ -199,4 +203,39 @@ test('an open job can be closed from its form, which then leaves', async () => {
   expect(listBodies(requests, 'PATCH /jobs/job-1')).toEqual([
     { status: 'closed' },
   ]);
+});
+
+test('a late GPS fix does not replace the office chosen meanwhile', async () => {
+  const fix = createDeferred();
+  renderEmployerApp(
+    { 'GET /places/reverse': buildPlace({ lat: 19 }) },
+    { services: { location: { getPosition: () => fix.promise } } },
+  );
+  await pressControl('Post job');
+  await pressControl('Another place', 'radio');
+  await pressControl('Use my current location');
+  await pressControl(/office/i, 'radio');
+
+  fix.resolve({ outcome: 'found', position: { lat: 19, lng: 73.8 } });
+  await advanceTime();
+
+  expect(screen.getByRole('radio', { name: /office/i })).toBeChecked();
+});
+
+test('editing a job refreshes its matches in talent search', async () => {
+  const talent = buildTalent({ match_pct: 88 });
+  renderEmployerApp({
+    'GET /talent': () => buildPage([talent]),
+    'PATCH /jobs/job-1': echoJob,
+  });
+  await pressControl('Talent', 'tab');
+  await screen.findByText('88%');
+  await pressControl('Jobs', 'tab');
+  await openJobForm(/Edit job/);
+
+  talent.match_pct = 70;
+  await pressControl('Save changes');
+  await pressControl('Talent', 'tab');
+
+  expect(await screen.findByText('70%')).toBeOnTheScreen();
 });

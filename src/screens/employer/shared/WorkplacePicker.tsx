@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCompanyJobs } from '../../../api/companyJobs';
@@ -46,6 +46,19 @@ export function WorkplacePicker({
   const selectedOption = isPinRequested
     ? undefined
     : options.find(option => isSamePosition(option, value));
+
+  // A GPS fix or the name of a pin can arrive after an option was chosen, and must not replace it.
+  const hasSelectedOption = useRef(false);
+  useEffect(() => {
+    hasSelectedOption.current = selectedOption !== undefined;
+  }, [selectedOption]);
+
+  function changePin(location: PickedLocation) {
+    if (!hasSelectedOption.current) {
+      onChange(location);
+    }
+  }
+
   return (
     <>
       <Field label={label} hint={selectedOption?.label}>
@@ -77,7 +90,7 @@ export function WorkplacePicker({
         </Row>
       </Field>
       {!selectedOption && (
-        <LocationPicker kind="workplace" value={value} onChange={onChange} />
+        <LocationPicker kind="workplace" value={value} onChange={changePin} />
       )}
     </>
   );

@@ -6,9 +6,11 @@ import {
   buildProfile,
 } from '../../../../test/builders/profile';
 import { fillField, pressControl } from '../../../../test/controls';
+import { createDeferred } from '../../../../test/deferred';
 import { refuse } from '../../../../test/fakeApi';
 import { renderApp } from '../../../../test/render';
 import { createSeekerRoutes } from '../../../../test/seekerRoutes';
+import { advanceTime } from '../../../../test/time';
 
 const jobs = ['Cashier', 'Driver', 'Cook'].map(title =>
   buildJobCard({ id: title, title }),
@@ -198,12 +200,11 @@ describe('saving', () => {
 
   test('is not undone by a page that was loading', async () => {
     const cashier = { ...jobs[0] };
-    let respondWithNextPage;
-    const nextPage = new Promise(resolve => (respondWithNextPage = resolve));
+    const nextPage = createDeferred();
     const { requests } = renderFeed({
       'GET /jobs': ({ query }) =>
         query.has('cursor')
-          ? nextPage
+          ? nextPage.promise
           : { ...buildPage([cashier]), next_cursor: 'next' },
       'PUT /saved-jobs/Cashier'() {
         cashier.is_saved = true;
@@ -214,12 +215,27 @@ describe('saving', () => {
     await waitFor(() => expect(getLastFeedQuery(requests).cursor).toBe('next'));
     await pressControl('Save Cashier');
 
-    respondWithNextPage(buildPage([jobs[1]]));
+    nextPage.resolve(buildPage([jobs[1]]));
 
     await screen.findByText('Driver');
     expect(
       screen.getByLabelText('Remove Cashier from saved'),
     ).toBeOnTheScreen();
+  });
+
+  test('stays unsaved when a save and its undo both fail', async () => {
+    const response = createDeferred();
+    renderFeed({
+      'PUT /saved-jobs/Driver': () => response.promise,
+      'DELETE /saved-jobs/Driver': refuse(500, 'Failed.'),
+    });
+    await pressControl('Save Driver');
+    await pressControl('Remove Driver from saved');
+
+    response.resolve(refuse(500, 'Failed.')());
+    await advanceTime();
+
+    expect(await screen.findByLabelText('Save Driver')).toBeOnTheScreen();
   });
 
   test('shows a refusal and empties the heart again', async () => {

@@ -1,0 +1,8 @@
+/** Returns a promise and the function that resolves it, to hold back a response. */
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
