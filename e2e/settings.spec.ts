@@ -112,7 +112,7 @@ test('a pending payout blocks deletion, with the reason', async ({
 
   await phone.tap('Delete account');
 
-  await expect(page.getByText('A payout is on its way')).toBeVisible();
+  await expect(page.getByText('A withdrawal is on its way')).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Delete my account' }),
   ).toBeDisabled();

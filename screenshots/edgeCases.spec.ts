@@ -27,7 +27,7 @@ test('seeker edge cases', async ({ app, phone, backend }) => {
   await app.launch(seeker);
   await app.tap('jobs:feed.map', 'tab');
   await app.tap('map:cluster');
-  await app.captureModal('jobs on one spot');
+  await app.capture('jobs on one spot');
   await app.tap('jobs:feed.savedJobs');
   await app.capture('saved');
   await app.tapItem('Cashier');

@@ -79,7 +79,15 @@ async function captureLoadingStates(
     await page.clock.fastForward(REQUEST_TIMEOUT_MS);
     await app.capture(`${name} slow`);
 
-    await page.route(isScreenRequest, route => route.fulfill({ status: 500 }));
+    await page.route(isScreenRequest, route =>
+      route.fulfill({
+        status: 500,
+        json: {
+          code: 'internal',
+          message: app.translate('common:error.unknown'),
+        },
+      }),
+    );
     await app.tap('common:action.retry');
     await app.capture(`${name} error`);
     await page.unrouteAll();

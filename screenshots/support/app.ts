@@ -53,14 +53,18 @@ export class App {
     }
   }
 
-  /** Returns a pattern for text that starts with the translation of key, whatever fills its placeholders. */
-  matchText(key: string): RegExp {
-    const template = i18n.t(key, {
+  /** Returns the plural form of a message, with its placeholders unfilled. */
+  translate(key: string): string {
+    return i18n.t(key, {
       lng: this.variant.language,
       count: 2,
       skipInterpolation: true,
     });
-    const pattern = template
+  }
+
+  /** Returns a pattern for text that starts with the translation of key, whatever fills its placeholders. */
+  matchText(key: string): RegExp {
+    const pattern = this.translate(key)
       .split(/\{\{\w+\}\}/)
       .map(part => part.replace(/[.*+?^$()[\]|\\]/g, '\\$&'))
       .join('.+');

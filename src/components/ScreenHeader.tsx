@@ -50,10 +50,12 @@ export function ScreenHeader({
 export function TabHeader({ title, action }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Row style={[styles.tabHeader, { paddingTop: insets.top + spacing.md }]}>
-      <Text role="heading" variant="title" style={styles.title}>
-        {title}
-      </Text>
+    <Row style={[styles.tabHeader, { paddingTop: insets.top + spacing.xs }]}>
+      <View style={styles.tabTitle}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
       {action}
     </Row>
   );
@@ -61,7 +63,9 @@ export function TabHeader({ title, action }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
-  tabHeader: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  tabHeader: { paddingHorizontal: spacing.lg },
+  // As high as an action, so that the title stays in place from tab to tab.
+  tabTitle: { flex: 1, minHeight: sizes.button, justifyContent: 'center' },
   title: { flex: 1 },
   action: { minWidth: sizes.touchTarget },
 });

@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { useAccount } from '../api/account';
 import type { User } from '../api/schema';
@@ -13,7 +14,7 @@ import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { SeekerOnboardingScreen } from '../screens/onboarding/SeekerOnboardingScreen';
-import { useTheme } from '../theme';
+import { createStylesHook, useTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
 import { renderEmployerScreens } from './employerScreens';
 import { renderProfileScreens } from './profileScreens';
@@ -31,6 +32,7 @@ const screenOptions = {
 export function RootNavigator() {
   const { token } = useSession();
   const { scheme, colors } = useTheme();
+  const styles = useStyles();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -40,7 +42,9 @@ export function RootNavigator() {
       }}
       documentTitle={{ enabled: false }}
     >
-      {token ? <AccountStack /> : <SignInStack />}
+      <View style={styles.page}>
+        {token ? <AccountStack /> : <SignInStack />}
+      </View>
     </NavigationContainer>
   );
 }
@@ -96,3 +100,8 @@ function renderAccountScreens(user: User) {
       );
   }
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // The states of AccountStack show before any navigator paints a background.
+  page: { flex: 1, backgroundColor: colors.page },
+}));

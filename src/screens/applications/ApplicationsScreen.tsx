@@ -114,5 +114,9 @@ function EmptySection({ section }: { section: Section }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  sections: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
 });

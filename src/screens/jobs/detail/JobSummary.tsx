@@ -41,12 +41,14 @@ export function JobSummary({ detail, home }: JobSummaryProps) {
           {job.title}
         </Text>
         <Row isWrapping gap="xs">
-          <Text variant="bodyMedium" style={styles.shrinking}>
-            {company.name}
-          </Text>
-          {company.is_verified && (
-            <Icon name="check-decagram" size={17} color="link" />
-          )}
+          <Row gap="xs" style={styles.shrinking}>
+            <Text variant="bodyMedium" style={styles.shrinking}>
+              {company.name}
+            </Text>
+            {company.is_verified && (
+              <Icon name="check-decagram" size={17} color="link" />
+            )}
+          </Row>
           {company.feedback_score !== undefined && (
             <Row gap="xs">
               <Icon name="star" size={17} color="star" />
