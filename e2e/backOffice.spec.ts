@@ -4,6 +4,7 @@ import { openCompany, signInStaff } from './support/backOffice';
 import {
   createRecruiter,
   createSeeker,
+  createSeekerWithPayout,
   KOTHRUD,
   publishJob,
 } from './support/builders';
@@ -65,15 +66,7 @@ test('staff refuse a payout, and the balance returns', async ({
   page,
   backend,
 }) => {
-  const seeker = await createSeeker(backend);
-  await backend.postDev('/wallet/credit', {
-    user_id: seeker.userId,
-    amount_inr: 300,
-  });
-  await seeker.api.POST('/payouts', {
-    params: { header: { 'Idempotency-Key': seeker.userId } },
-    body: { amount_inr: 300, method: 'upi', upi_id: 'priya.kale@okaxis' },
-  });
+  const seeker = await createSeekerWithPayout(backend, 300);
   await signInStaff(page, backend);
   await page.getByRole('link', { name: 'Payouts' }).click();
 

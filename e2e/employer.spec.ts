@@ -1,23 +1,17 @@
 import type { Backend } from './support/backend';
 import {
-  allocateEmptyPosition,
+  applyToJob,
+  createHiringCompany,
   createRecruiter,
   createSeeker,
-  publishJob,
 } from './support/builders';
 import { expect, test } from './support/fixtures';
-
-/** Creates a verified company with one open job, far from all other data. */
-async function createHiringCompany(backend: Backend) {
-  const office = allocateEmptyPosition();
-  const recruiter = await createRecruiter(backend, office);
-  return { office, recruiter, job: await publishJob(recruiter) };
-}
+import { pickFromGallery } from './support/flows';
 
 async function createApplication(backend: Backend) {
   const { office, recruiter, job } = await createHiringCompany(backend);
   const seeker = await createSeeker(backend, office);
-  await seeker.api.POST('/applications', { body: { job_id: job.id } });
+  await applyToJob(seeker, job);
   return { recruiter, seeker };
 }
 
@@ -194,11 +188,7 @@ test('a logo is uploaded from the Company tab', async ({
   const image = await logoButton.screenshot();
   await logoButton.click();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await phone.tap(/gallery/i);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: image });
+  await pickFromGallery(phone, image);
 
   await expect(logoButton.locator('img')).toHaveAttribute('src', /\/uploads\//);
 });

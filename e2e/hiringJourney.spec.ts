@@ -1,6 +1,7 @@
 import { openCompany, signInStaff } from './support/backOffice';
 import { allocateEmptyPosition, createSeeker } from './support/builders';
 import { expect, test } from './support/fixtures';
+import { signInWithCode } from './support/flows';
 
 test('a recruiter signs up, is verified by staff, and hires a seeker', async ({
   phone,
@@ -15,12 +16,7 @@ test('a recruiter signs up, is verified by staff, and hires a seeker', async ({
   await test.step('the recruiter signs up', async () => {
     await phone.launch();
     await phone.setDeviceState({ gpsPosition: position });
-    await page.getByLabel('Mobile number').fill(recruiterNumber);
-    await phone.tap('Get code');
-    await expect(page.getByText('Enter the code')).toBeVisible();
-    await page
-      .getByLabel('6-digit code')
-      .fill(await backend.readOtpCode(recruiterNumber));
+    await signInWithCode(phone, backend, recruiterNumber);
     await phone.tap('I want to hire');
     await phone.tap('Continue');
     await page.getByLabel('Company name').fill('Tapti Valley Stores');

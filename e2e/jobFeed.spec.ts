@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 import type { Backend } from './support/backend';
 import {
   allocateEmptyPosition,
+  applyToJob,
+  changeStage,
+  closeJob,
   createRecruiter,
   createSeeker,
   moveNorth,
@@ -23,21 +26,13 @@ async function recordRatings(
   const job = await publishJob(recruiter);
   for (const rating of ratings) {
     const applicant = await createSeeker(backend);
-    const { data } = await applicant.api.POST('/applications', {
-      body: { job_id: job.id },
-    });
-    await recruiter.api.PATCH('/applications/{id}', {
-      params: { path: { id: data!.id } },
-      body: { stage: 'interviewed' },
-    });
+    const application = await applyToJob(applicant, job);
+    await changeStage(recruiter, application, 'interviewed');
     await recruiter.api.POST('/feedback', {
-      body: { application_id: data!.id, attended: true, rating },
+      body: { application_id: application.id, attended: true, rating },
     });
   }
-  await recruiter.api.PATCH('/jobs/{id}', {
-    params: { path: { id: job.id } },
-    body: { status: 'closed' },
-  });
+  await closeJob(recruiter, job);
 }
 
 function locateCards(page: Page) {
@@ -158,10 +153,7 @@ test('a saved job is listed under Saved, and marked once it closes', async ({
   await phone.tap('Save Billing Executive');
   await phone.tap('Saved jobs');
   await expect(page.getByRole('tab', { name: 'Saved · 1' })).toBeVisible();
-  await recruiter.api.PATCH('/jobs/{id}', {
-    params: { path: { id: job.id } },
-    body: { status: 'closed' },
-  });
+  await closeJob(recruiter, job);
   await page.reload();
   await phone.tap('Saved jobs');
 

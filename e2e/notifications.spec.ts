@@ -1,11 +1,15 @@
 import type { Account } from './support/backend';
 import {
   allocateEmptyPosition,
+  applyToJob,
+  changeStage,
   createRecruiter,
   createSeeker,
+  inviteSeeker,
   publishJob,
 } from './support/builders';
 import { expect, test as base } from './support/fixtures';
+import { fillWorkStep, signInWithCode } from './support/flows';
 
 const test = base.extend<{
   seeker: Account;
@@ -18,20 +22,6 @@ const test = base.extend<{
   recruiter: async ({ backend, home }, provide) =>
     provide(await createRecruiter(backend, home)),
 });
-
-async function apply(seeker: Account, jobId: string) {
-  const { data } = await seeker.api.POST('/applications', {
-    body: { job_id: jobId },
-  });
-  return data!.id;
-}
-
-function shortlist(recruiter: Account, applicationId: string) {
-  return recruiter.api.PATCH('/applications/{id}', {
-    params: { path: { id: applicationId } },
-    body: { stage: 'shortlisted' },
-  });
-}
 
 test('a new matching job raises the badge, and its notification opens the job', async ({
   phone,
@@ -60,12 +50,12 @@ test('an open screen shows a stage change without a refresh', async ({
   seeker,
   recruiter,
 }) => {
-  const applicationId = await apply(seeker, (await publishJob(recruiter)).id);
+  const application = await applyToJob(seeker, await publishJob(recruiter));
   await phone.launch(seeker);
   await phone.tap('Applications', 'tab');
   await expect(page.getByText('Applied · 1')).toBeVisible();
 
-  await shortlist(recruiter, applicationId);
+  await changeStage(recruiter, application, 'shortlisted');
 
   await expect(page.getByRole('status')).toContainText('You are shortlisted');
   await expect(
@@ -123,9 +113,7 @@ test('an invite notification opens the invites', async ({
 }) => {
   const job = await publishJob(recruiter, { skills: ['Welding'] });
   await seeker.api.PATCH('/profile', { body: { discoverable: true } });
-  await recruiter.api.POST('/invites', {
-    body: { job_id: job.id, seeker_id: seeker.userId },
-  });
+  await inviteSeeker(recruiter, seeker, job);
   await phone.launch(seeker);
 
   await phone.tap('Notifications, 1 unread');
@@ -147,7 +135,7 @@ test('a recruiter opens a new applicant from the Alerts tab', async ({
   await phone.launch(recruiter);
   await phone.tap(/Alerts/, 'tab');
 
-  await apply(seeker, job.id);
+  await applyToJob(seeker, job);
   await phone.tap(/Priya Kale applied for Billing Executive/);
 
   await expect(page.getByRole('button', { name: /Call/ })).toBeVisible();
@@ -190,16 +178,10 @@ test('a shared link waits through sign-up, and fills in its referral code', asyn
     link: `https://aaspaas.test/j/${job.id}?ref=${code}`,
   });
 
-  await page.getByLabel('Mobile number').fill(number);
-  await phone.tap('Get code');
-  await expect(page.getByText('Enter the code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await backend.readOtpCode(number));
+  await signInWithCode(phone, backend, number);
   await phone.tap(/I want a job/);
   await phone.tap('Continue');
-  await page.getByLabel('Your name').fill('Sneha More');
-  await page.getByLabel('Your skills').fill('billing');
-  await phone.tap(/^Billing$/, 'checkbox');
-  await phone.tap('₹18,000', 'radio');
+  await fillWorkStep(phone);
   await phone.tap('Continue');
   await phone.tap('Use my current location');
   await expect(page.getByText(/Mumbai/).first()).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Backend } from './support/backend';
 import {
   allocateEmptyPosition,
+  applyToJob,
   createRecruiter,
   createSeeker,
   publishJob,
@@ -15,7 +16,7 @@ async function launchWithStoredCache(phone: Phone, backend: Backend) {
   const job = await publishJob(recruiter, { title: 'Cashier' });
   await publishJob(recruiter, { title: 'Driver', description: 'Drive a van.' });
   const seeker = await createSeeker(backend, home);
-  await seeker.api.POST('/applications', { body: { job_id: job.id } });
+  await applyToJob(seeker, job);
   await phone.launch(seeker);
   await phone.page.waitForFunction(() =>
     ['Drive a van.', 'allowed_stages'].every(text =>

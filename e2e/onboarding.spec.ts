@@ -5,17 +5,11 @@ import {
   publishJob,
 } from './support/builders';
 import { expect, test } from './support/fixtures';
+import { fillWorkStep, signInWithCode } from './support/flows';
 import type { Phone } from './support/phone';
 
 const KOTHRUD_LABEL = 'Kothrud, Pune, Maharashtra';
 const GPS_BUTTON = 'Use my current location';
-
-async function fillWorkStep(phone: Phone) {
-  await phone.page.getByLabel('Your name').fill('Priya Kale');
-  await phone.page.getByLabel('Your skills').fill('billing');
-  await phone.tap(/^Billing$/, 'checkbox');
-  await phone.tap('₹18,000', 'radio');
-}
 
 async function completeWorkStep(phone: Phone) {
   await fillWorkStep(phone);
@@ -46,10 +40,7 @@ test('a new number reaches ranked jobs, applies and finds the application after 
 }) => {
   const number = backend.allocatePhone();
   await phone.launch();
-  await page.getByLabel('Mobile number').fill(number);
-  await phone.tap('Get code');
-  await expect(page.getByText('Enter the code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await backend.readOtpCode(number));
+  await signInWithCode(phone, backend, number);
   await phone.tap(/I want a job/);
   await phone.tap('Continue');
   await completeWorkStep(phone);

@@ -6,6 +6,7 @@ import {
   publishJob,
 } from './support/builders';
 import { expect, test } from './support/fixtures';
+import { pickFromGallery } from './support/flows';
 import type { Phone } from './support/phone';
 
 const UPLOADED_IMAGE = 'img[src*="/uploads/"]';
@@ -13,11 +14,7 @@ const UPLOADED_IMAGE = 'img[src*="/uploads/"]';
 async function pickPhoto(phone: Phone, buffer: Buffer) {
   await phone.tap('Profile', 'tab');
   await phone.tap('Add a photo');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose from gallery');
-  await (
-    await chooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await pickFromGallery(phone, buffer);
 }
 
 test('a photo from the gallery is shown, and can be removed', async ({

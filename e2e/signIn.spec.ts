@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { signInWithCode } from './support/flows';
 
 test('a new number signs in with the code from the SMS', async ({
   phone,
@@ -8,10 +9,7 @@ test('a new number signs in with the code from the SMS', async ({
   const number = backend.allocatePhone();
   await phone.launch();
 
-  await page.getByLabel('Mobile number').fill(number);
-  await phone.tap('Get code');
-  await expect(page.getByText('Enter the code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await backend.readOtpCode(number));
+  await signInWithCode(phone, backend, number);
 
   await expect(page.getByText('What brings you here?')).toBeVisible();
 });
