@@ -16,7 +16,7 @@ import { MatchRing } from './MatchRing';
 import { getPerkLabel, PerkBadge } from './perks';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { travelModeIcons } from './travelModes';
+import { getDisplayMinutes, travelModeIcons } from './travelModes';
 
 /** The longest pair of perk labels that fits on one line of a 360 dp phone. */
 const MAX_PERK_PAIR_LENGTH = 20;
@@ -111,7 +111,9 @@ function CommuteStrip({ job }: { job: JobCardContent }) {
             color="onTint"
           />
           <Text variant="metaStrong" color="onTint">
-            {t('jobs:card.minutes', { minutes: job.commute.minutes })}
+            {t('jobs:card.minutes', {
+              minutes: getDisplayMinutes(job.commute),
+            })}
           </Text>
         </Row>
       )}

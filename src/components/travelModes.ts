@@ -20,3 +20,8 @@ export function getTravelModeLabel(t: TFunction, mode: TravelMode): string {
 export function getTravelModePhrase(t: TFunction, mode: TravelMode): string {
   return t(`pickers:travelMode.${mode}.phrase`);
 }
+
+/** The estimate for a job at 0.0 km is 0, which would read "about 0 min". */
+export function getDisplayMinutes({ minutes }: { minutes: number }): number {
+  return Math.max(1, minutes);
+}

@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import {
+  getDisplayMinutes,
   getTravelModePhrase,
   travelModeIcons,
 } from '../../../components/travelModes';
@@ -28,7 +29,7 @@ export function CommuteSection({ detail }: { detail: JobDetail }) {
   }
 
   const trip = t('jobs:commute.trip', {
-    minutes: commute.minutes,
+    minutes: getDisplayMinutes(commute),
     mode: getTravelModePhrase(t, commute.travel_mode),
   });
   const count = Math.max(
