@@ -62,6 +62,8 @@ module.exports = {
           },
         ],
         'react-native/no-color-literals': 'error',
+        // A browser shows text outside <Text>, but a phone reports an error.
+        'react-native/no-raw-text': 'error',
       },
     },
     {

@@ -1,7 +1,7 @@
 import type { LiveEvent, NotificationType } from '../src/api/schema';
 import type { PushChannel, PushMessage } from '../src/services/types';
 
-export interface FakePushChannel extends PushChannel {
+interface FakePushChannel extends PushChannel {
   emit(message: PushMessage): void;
 }
 

@@ -1,4 +1,4 @@
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, such as "GET /jobs/1". */
   route: string;
   query: URLSearchParams;

@@ -9,7 +9,7 @@ export interface DeviceState {
   gpsPosition: Position | null;
 }
 
-export const DEVICE_STATE_KEY = 'dev:device';
+const DEVICE_STATE_KEY = 'dev:device';
 export const TOKEN_KEY = 'dev:token';
 
 export const apiUrl =

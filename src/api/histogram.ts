@@ -5,7 +5,7 @@ import { jobsKey } from './jobs';
 import { limits } from './limits';
 import type { Commute, JobHistogram, paths, TravelMode } from './schema';
 
-export type HistogramFilters = NonNullable<
+type HistogramFilters = NonNullable<
   paths['/jobs/histogram']['get']['parameters']['query']
 >;
 

@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 /** At most 1.2 MB in UTF-8. Android cannot read back a storage row above 2 MB. */
-export const MAX_CACHE_LENGTH = 400_000;
+const MAX_CACHE_LENGTH = 400_000;
 
 /** A restored list reloads its pages one by one, so a long one would be slow to refresh. */
 export const MAX_PERSISTED_PAGE_COUNT = 3;

@@ -12,7 +12,7 @@ import { readData, useApi } from './client';
 import { cursorPagingOptions } from './queryClient';
 import type { InviteInput, Talent } from './schema';
 
-export interface TalentQuery extends Position {
+interface TalentQuery extends Position {
   radius_km: number;
   skills: string[];
   job_id?: string;

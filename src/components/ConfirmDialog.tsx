@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { getErrorMessage } from '../api/errors';
 import { createStylesHook, radius, spacing } from '../theme';
 import { Button } from './Button';
-import { ErrorMessage } from './Field';
+import { RequestError } from './ErrorMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Modal, type ModalProps } from './Modal';
@@ -56,9 +55,7 @@ export function ConfirmDialog({
             <Text color="textSecondary" isCentered>
               {message}
             </Text>
-            {mutation?.error ? (
-              <ErrorMessage message={getErrorMessage(mutation.error)} />
-            ) : null}
+            <RequestError error={mutation?.error} />
           </Column>
           <ConfirmButton
             label={confirmLabel}

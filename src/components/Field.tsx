@@ -1,10 +1,9 @@
-import { type ReactNode, type Ref, useEffect } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
-import { Icon } from './Icon';
-import { Row } from './Stack';
+import { ErrorMessage } from './ErrorMessage';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -43,35 +42,6 @@ export function Field({
   );
 }
 
-export function ErrorMessage({ message }: { message?: string }) {
-  useEffect(() => {
-    // iOS ignores aria-live.
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
-  if (!message) {
-    return null;
-  }
-  return (
-    <Row
-      accessible
-      role="alert"
-      aria-live="polite"
-      gap="xs"
-      style={styles.error}
-    >
-      <Icon name="alert-circle-outline" size={17} color="error" />
-      <Text variant="meta" color="error" style={styles.message}>
-        {message}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  error: { alignItems: 'flex-start' },
-  message: { flexShrink: 1 },
 });

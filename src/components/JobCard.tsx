@@ -22,7 +22,7 @@ import { getDisplayMinutes, travelModeIcons } from './travelModes';
 const MAX_PERK_PAIR_LENGTH = 20;
 
 /** The fields that depend on the seeker are optional, so that a recruiter can preview a job. */
-export type JobCardContent = Pick<
+type JobCardContent = Pick<
   Job,
   | 'title'
   | 'job_type'
@@ -102,7 +102,7 @@ function CommuteStrip({ job }: { job: JobCardContent }) {
         >
           {getLocality(job.location_label)}
         </Text>
-      </Row>{' '}
+      </Row>
       {job.commute && (
         <Row gap="xs">
           <Icon

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const STROKE_WIDTH = 3.5;
 
-export type MatchLevel = 'strong' | 'good' | 'partial';
+type MatchLevel = 'strong' | 'good' | 'partial';
 
 export function getMatchLevel(percent: number): MatchLevel {
   if (percent >= 75) {

@@ -6,7 +6,7 @@ import { limits } from '../api/limits';
 import type { DisputeReason, DisputeSubject } from '../api/schema';
 import { useToast } from '../context/ToastContext';
 import { setServerError } from '../utils/setServerError';
-import { ErrorMessage } from './Field';
+import { ErrorMessage } from './ErrorMessage';
 import { FormTextField } from './FormTextField';
 import { RadioRow } from './ListRow';
 import { Sheet } from './Sheet';

@@ -13,7 +13,7 @@ import {
 
 export const MAX_FONT_SCALE = 1.5;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

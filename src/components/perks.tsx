@@ -26,7 +26,7 @@ const perkIcons: Record<FixedPerk, IconName> = {
   childcare: 'baby-face-outline',
 };
 
-export function isFixedPerk(perk: string): perk is FixedPerk {
+function isFixedPerk(perk: string): perk is FixedPerk {
   return Object.keys(perkIcons).includes(perk);
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderScreen } from '../../test/render';
-import { ErrorMessage } from './Field';
+import { ErrorMessage } from './ErrorMessage';
 import { RadiusSlider } from './RadiusSlider';
 import { Text } from './Text';
 

@@ -1,10 +1,9 @@
 import { limits } from '../api/limits';
 import { toLatinDigits } from './digits';
 
-export type RupeesError =
-  'empty' | 'negative' | 'fraction' | 'notNumber' | 'tooLarge';
+type RupeesError = 'empty' | 'negative' | 'fraction' | 'notNumber' | 'tooLarge';
 
-export type RupeesResult =
+type RupeesResult =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: RupeesError };
 

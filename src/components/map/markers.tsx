@@ -14,7 +14,7 @@ export function HomeMarker() {
   return <IconMarker icon="home" color={useTheme().colors.primary} />;
 }
 
-export function WorkplaceMarker() {
+function WorkplaceMarker() {
   return <IconMarker icon="briefcase" color={useTheme().colors.workplace} />;
 }
 

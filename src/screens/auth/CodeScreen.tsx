@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { useRequestOtp, useVerifyOtp } from '../../api/account';
-import { ApiError, getErrorMessage } from '../../api/errors';
+import { ApiError } from '../../api/errors';
 import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/Field';
+import { RequestError } from '../../components/ErrorMessage';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -97,9 +97,7 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
             hasError={verifyOtp.error instanceof ApiError}
             onChange={changeCode}
           />
-          {verifyOtp.isError && (
-            <ErrorMessage message={getErrorMessage(verifyOtp.error)} />
-          )}
+          <RequestError error={verifyOtp.error} />
           <ResendButton
             phone={phone}
             delaySeconds={resendAfterSeconds}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequestOtp } from '../../api/account';
 import { hasErrorCode } from '../../api/errors';
 import { limits } from '../../api/limits';
-import { ErrorMessage } from '../../components/Field';
+import { ErrorMessage } from '../../components/ErrorMessage';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { KeyboardScrollView } from '../../components/KeyboardScrollView';

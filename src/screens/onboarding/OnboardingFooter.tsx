@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getJobCount } from '../../api/histogram';
 import { Button, type ButtonProps } from '../../components/Button';
-import { ErrorMessage } from '../../components/Field';
+import { ErrorMessage } from '../../components/ErrorMessage';
 import { SwitchRow } from '../../components/ListRow';
 import { WriteButton } from '../../components/WriteButton';
 import { formatNumber } from '../../utils/format';

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSignOut } from '../../api/account';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Row } from '../../components/Stack';
 import { createStylesHook, radius, spacing } from '../../theme';
+import { useAndroidBack } from '../../utils/useAndroidBack';
 import { type Step, steps } from './useOnboarding';
 
 interface OnboardingHeaderProps {
@@ -24,19 +25,7 @@ export function OnboardingHeader({ step, onBack }: OnboardingHeaderProps) {
   const confirmSignOut = () => setIsConfirming(true);
   const stepIndex = steps.indexOf(step);
 
-  useEffect(() => {
-    if (!onBack) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBack(onBack);
 
   return (
     <View>

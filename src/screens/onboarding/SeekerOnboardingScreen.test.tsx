@@ -5,7 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   buildHistogram,
@@ -113,6 +113,7 @@ test('fills in the referral code of the link that opened the app', async () => {
 });
 
 test('Android Back returns to the previous step', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   renderStep('work');
   await pressControl('Continue');

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile, useUpdateProfile } from '../../api/profile';
 import type { Profile, ProfilePatch } from '../../api/schema';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { ErrorMessage } from '../../components/Field';
+import { ErrorMessage } from '../../components/ErrorMessage';
 import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

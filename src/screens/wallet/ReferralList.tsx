@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errors';
 import type { useReferrals } from '../../api/referrals';
 import type { Referral } from '../../api/schema';
 import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/Field';
+import { RequestError } from '../../components/ErrorMessage';
 import { ListRow, ListSection } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonBlock } from '../../components/Skeleton';
@@ -46,9 +45,7 @@ export function ReferralList({
           )
         }
       </QueryView>
-      {query.isFetchNextPageError && (
-        <ErrorMessage message={getErrorMessage(query.error)} />
-      )}
+      {query.isFetchNextPageError && <RequestError error={query.error} />}
       {query.hasNextPage && (
         <Button
           variant="text"

@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Wallet } from '../../api/schema';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { useShareSheet } from '../../utils/useShareSheet';
 
 /** Returns a function that opens the share sheet with the seeker's code and link. */
 export function useShareInvite(wallet: Wallet) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const toast = useToast();
-  return async function shareInvite() {
-    const outcome = await sharing.shareText(
+  const shareText = useShareSheet(t('wallet:invite.unavailable'));
+  return () =>
+    shareText(
       t('wallet:invite.message', {
         code: wallet.referral_code,
         url: wallet.share_url,
       }),
     );
-    if (outcome === 'unavailable') {
-      toast.showError(t('wallet:invite.unavailable'));
-    }
-  };
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveFeedback } from '../../../api/applicants';
-import { getErrorMessage } from '../../../api/errors';
 import { limits } from '../../../api/limits';
 import type { Application } from '../../../api/schema';
-import { ErrorMessage, Field } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
+import { Field } from '../../../components/Field';
 import { RatingInput } from '../../../components/RatingInput';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
@@ -54,9 +54,7 @@ export function FeedbackSheet({
       title={t('hiring:feedback.title')}
       footer={
         <>
-          {saveFeedback.error && (
-            <ErrorMessage message={getErrorMessage(saveFeedback.error)} />
-          )}
+          <RequestError error={saveFeedback.error} />
           <WriteButton
             label={t('hiring:feedback.save')}
             isBusy={saveFeedback.isPending || saveFeedback.isSuccess}

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeStage } from '../../../api/applicants';
-import { getErrorMessage } from '../../../api/errors';
 import { limits } from '../../../api/limits';
 import type { Application } from '../../../api/schema';
-import { ErrorMessage } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import type { DialogProps } from '../../../components/useDialog';
@@ -58,9 +57,7 @@ export function InterviewSheet({
       )}
       footer={
         <>
-          {changeStage.error && (
-            <ErrorMessage message={getErrorMessage(changeStage.error)} />
-          )}
+          <RequestError error={changeStage.error} />
           <WriteButton
             label={
               time

@@ -2,7 +2,7 @@ import { limits } from '../../../api/limits';
 import type { Application, Stage } from '../../../api/schema';
 import type { IconName } from '../../../components/Icon';
 
-export type ForwardStage = Exclude<Stage, 'applied' | 'rejected' | 'withdrawn'>;
+type ForwardStage = Exclude<Stage, 'applied' | 'rejected' | 'withdrawn'>;
 export type TargetStage = ForwardStage | 'rejected';
 
 /** Returns the later stages that the server allows for application, nearest first. */

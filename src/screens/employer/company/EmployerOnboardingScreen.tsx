@@ -60,7 +60,7 @@ export function EmployerOnboardingScreen() {
           action={
             <IconButton
               icon="cog-outline"
-              label={t('employer:company.settings')}
+              label={t('settings:title')}
               onPress={() => navigation.navigate('Settings')}
             />
           }

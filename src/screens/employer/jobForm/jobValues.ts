@@ -9,7 +9,7 @@ import { parseRupees } from '../../../utils/parseRupees';
 import { getOffice, getWorkplace } from '../shared/locations';
 
 /** Typed numbers stay text until the form is submitted. */
-export interface JobValues {
+interface JobValues {
   title: string;
   description: string;
   skills: string[];

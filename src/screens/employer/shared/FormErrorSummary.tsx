@@ -1,7 +1,7 @@
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorMessage } from '../../../components/Field';
+import { ErrorMessage } from '../../../components/ErrorMessage';
 
 interface FormErrorSummaryProps<Values extends FieldValues> {
   control: Control<Values>;

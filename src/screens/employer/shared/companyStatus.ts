@@ -3,7 +3,7 @@ import type { IconName } from '../../../components/Icon';
 import type { Tone } from '../../../theme';
 
 /** `returned` is a pending company that staff have asked to correct something. */
-export type ReviewStatus = CompanyStatus | 'returned';
+type ReviewStatus = CompanyStatus | 'returned';
 
 export function getReviewStatus(company: Company): ReviewStatus {
   return company.status === 'pending' && company.return_reason

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApplication } from '../../../api/applications';
-import { getErrorMessage } from '../../../api/errors';
 import { Button } from '../../../components/Button';
-import { ErrorMessage } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
 import { SkeletonBlock } from '../../../components/Skeleton';
 import { StageTimeline } from '../../../components/StageTimeline';
 import { Text } from '../../../components/Text';
@@ -28,7 +27,7 @@ export function ApplicationSection({
     }
     return (
       <>
-        <ErrorMessage message={getErrorMessage(query.error)} />
+        <RequestError error={query.error} />
         <Button
           variant="secondary"
           label={t('common:action.retry')}

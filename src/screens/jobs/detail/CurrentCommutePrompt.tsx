@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../api/connection';
-import { getErrorMessage } from '../../../api/errors';
 import { useProfile, useUpdateProfile } from '../../../api/profile';
 import { Button } from '../../../components/Button';
-import { ErrorMessage } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
 import { RadioRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
@@ -53,9 +52,7 @@ export function CurrentCommutePrompt() {
         onHidden={update.reset}
       >
         <Text color="textSecondary">{t('profile:travel.commuteHint')}</Text>
-        {update.error && (
-          <ErrorMessage message={getErrorMessage(update.error)} />
-        )}
+        <RequestError error={update.error} />
         <Column role="radiogroup">
           {MINUTE_OPTIONS.map(minutes => (
             <RadioRow

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errors';
 import { getJobCount, useJobHistogram } from '../../../api/histogram';
 import type { JobFilters, SearchArea } from '../../../api/jobs';
 import { limits } from '../../../api/limits';
@@ -10,7 +9,8 @@ import { useUpdateProfile } from '../../../api/profile';
 import type { TravelMode } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { ErrorMessage, Field } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
+import { Field } from '../../../components/Field';
 import { PresetChips } from '../../../components/PresetChips';
 import { RadiusControl } from '../../../components/RadiusControl';
 import { Sheet } from '../../../components/Sheet';
@@ -77,9 +77,7 @@ export function FilterSheet({
 
   const footer = (
     <>
-      {updateProfile.error && (
-        <ErrorMessage message={getErrorMessage(updateProfile.error)} />
-      )}
+      <RequestError error={updateProfile.error} />
       <Row style={styles.actions}>
         <Button
           variant="secondary"

@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 
 import type { MapSearch } from '../../../api/clusters';
 import type { JobCluster } from '../../../api/schema';
+import { useAndroidBack } from '../../../utils/useAndroidBack';
 
 /** Holds the tapped cluster. A change of search and Android Back both clear it. */
 export function useClusterSelection(search: MapSearch) {
@@ -17,24 +16,12 @@ export function useClusterSelection(search: MapSearch) {
     setSelection(undefined);
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (selection && Platform.OS === 'android') {
-        const subscription = BackHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            setSelection(undefined);
-            return true;
-          },
-        );
-        return () => subscription.remove();
-      }
-    }, [selection]),
-  );
+  const clearSelection = () => setSelection(undefined);
+  useAndroidBack(selection && clearSelection);
 
   return {
     selected: selection?.cluster,
     select: (cluster: JobCluster) => setSelection({ searchHash, cluster }),
-    clearSelection: () => setSelection(undefined),
+    clearSelection,
   };
 }

@@ -1,12 +1,11 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../../api/errors';
 import { useJobHistogram } from '../../../api/histogram';
 import { limits } from '../../../api/limits';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ErrorMessage } from '../../../components/Field';
+import { RequestError } from '../../../components/ErrorMessage';
 import { RadiusMap } from '../../../components/map/RadiusMap';
 import { RadiusControl } from '../../../components/RadiusControl';
 import { Column } from '../../../components/Stack';
@@ -56,7 +55,7 @@ export function TravelFields() {
         />
         {histogram.error && (
           <Column>
-            <ErrorMessage message={getErrorMessage(histogram.error)} />
+            <RequestError error={histogram.error} />
             <Button
               variant="text"
               label={t('common:action.retry')}
