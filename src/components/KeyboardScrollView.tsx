@@ -1,4 +1,4 @@
-import { createContext, useContext, useRef } from 'react';
+import { createContext, type RefObject, useContext, useRef } from 'react';
 import {
   Keyboard,
   type LayoutChangeEvent,
@@ -13,9 +13,11 @@ import { spacing } from '../theme';
 /** The height below a focused field that should show: its suggestions, or the button that submits it. */
 const HEIGHT_BELOW_FIELD = 140;
 
+type FieldRef = RefObject<View | null>;
+
 interface FocusTracker {
-  trackFocus(field: View | null): void;
-  trackBlur(field: View | null): void;
+  trackFocus(field: FieldRef): void;
+  trackBlur(field: FieldRef): void;
 }
 
 const FocusTrackerContext = createContext<FocusTracker | null>(null);
@@ -26,8 +28,8 @@ export function useFocusTracking() {
   const fieldRef = useRef<View>(null);
   return {
     fieldRef,
-    onFocus: () => tracker?.trackFocus(fieldRef.current),
-    onBlur: () => tracker?.trackBlur(fieldRef.current),
+    onFocus: () => tracker?.trackFocus(fieldRef),
+    onBlur: () => tracker?.trackBlur(fieldRef),
   };
 }
 
@@ -42,25 +44,24 @@ export function KeyboardScrollView({
 }: Omit<ScrollViewProps, 'onLayout' | 'onScroll'>) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focusedField = useRef<View>(null);
-  const viewport = useRef({ offset: 0, height: 0 }).current;
+  // It holds the ref and not the view, because an input with autoFocus can take the focus before its ref is set.
+  const focusedField = useRef<FieldRef>(null);
+  const viewport = useRef({ offset: 0, height: Infinity }).current;
 
   function scrollToField() {
     if (!content.current) {
       return;
     }
-    focusedField.current?.measureLayout(
-      content.current,
-      (_left, top, _width, height) => {
-        const y = Math.min(
-          top - spacing.sm,
-          top + height + HEIGHT_BELOW_FIELD - viewport.height,
-        );
-        if (y > viewport.offset) {
-          scrollView.current?.scrollTo({ y });
-        }
-      },
-    );
+    const field = focusedField.current?.current;
+    field?.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.min(
+        top - spacing.sm,
+        top + height + HEIGHT_BELOW_FIELD - viewport.height,
+      );
+      if (y > viewport.offset) {
+        scrollView.current?.scrollTo({ y });
+      }
+    });
   }
 
   function updateHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {

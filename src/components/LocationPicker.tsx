@@ -29,6 +29,8 @@ interface LocationPickerProps extends Partial<FieldProps> {
   value?: PickedLocation;
   onChange(location: PickedLocation): void;
   kind?: PinKind;
+  /** Opens the keyboard on mount. */
+  autoFocus?: boolean;
 }
 
 /** Picks a location by address search or GPS, and then refines it with a movable pin. */

@@ -90,7 +90,12 @@ export function WorkplacePicker({
         </Row>
       </Field>
       {!selectedOption && (
-        <LocationPicker kind="workplace" value={value} onChange={changePin} />
+        <LocationPicker
+          kind="workplace"
+          autoFocus={isPinRequested}
+          value={value}
+          onChange={changePin}
+        />
       )}
     </>
   );
