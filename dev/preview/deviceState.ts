@@ -11,6 +11,8 @@ export interface DeviceState {
 
 const DEVICE_STATE_KEY = 'dev:device';
 export const TOKEN_KEY = 'dev:token';
+/** Holds the last text or URL that the phone handed to another app. */
+export const OUTGOING_KEY = 'dev:outgoing';
 
 export const apiUrl =
   new URLSearchParams(location.search).get('api') ??

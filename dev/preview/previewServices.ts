@@ -7,7 +7,12 @@ import type {
 } from '../../src/services/types';
 import { createWebSocketPushChannel } from '../../src/services/webSocketPushChannel';
 import { createFakePushChannel, createTestEvent } from '../fakePushChannel';
-import { apiUrl, readDeviceState, TOKEN_KEY } from './deviceState';
+import {
+  apiUrl,
+  OUTGOING_KEY,
+  readDeviceState,
+  TOKEN_KEY,
+} from './deviceState';
 
 async function getPermissionStatus(name: PermissionName) {
   return name === 'location' ? readDeviceState().locationPermission : 'granted';
@@ -29,7 +34,7 @@ function pickImageFile(): Promise<ImageResult> {
 
 /** Records what a phone would hand to another app, for the dev panel and the tests. */
 function recordOutgoing(text: string) {
-  localStorage.setItem('dev:outgoing', text);
+  localStorage.setItem(OUTGOING_KEY, text);
 }
 
 // The phone gets the server's events, and a test event for each NotificationType posted to `dev:push`.

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { PermissionStatus } from '../../../src/services/types';
 import {
+  type DeviceState,
   readDeviceState,
   updateDeviceState,
-  type DeviceState,
 } from '../deviceState';
+import { Choice } from './Choice';
 
 const GPS_POSITIONS: Record<string, DeviceState['gpsPosition']> = {
   'Andheri, Mumbai': { lat: 19.1197, lng: 72.8468 },
@@ -23,34 +24,6 @@ const PERMISSION_STATUSES: PermissionStatus[] = [
   'blocked',
   'unavailable',
 ];
-
-interface ChoiceProps<Option> {
-  label: string;
-  options: Option[];
-  value?: Option;
-  onChange(option: Option): void;
-}
-
-export function Choice<Option extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Option>) {
-  return (
-    <label>
-      {label}
-      <select
-        value={value}
-        onChange={event => onChange(event.target.value as Option)}
-      >
-        {options.map(option => (
-          <option key={option}>{option}</option>
-        ))}
-      </select>
-    </label>
-  );
-}
 
 export function DeviceSection({ children }: { children: ReactNode }) {
   const [device, setDevice] = useState(readDeviceState);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { OUTGOING_KEY } from '../deviceState';
 import { callServer } from './devApi';
 
 const POLL_INTERVAL_MS = 1500;
@@ -40,7 +41,7 @@ export function InboxSection({ title, path }: { title: string; path: string }) {
 export function OutgoingSection() {
   const outgoing = useQuery({
     queryKey: ['outgoing'],
-    queryFn: () => localStorage.getItem('dev:outgoing'),
+    queryFn: () => localStorage.getItem(OUTGOING_KEY),
     refetchInterval: POLL_INTERVAL_MS,
   });
   return (

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
-import { Choice, DeviceSection } from './DeviceSection';
+import { Choice } from './Choice';
+import { DeviceSection } from './DeviceSection';
 import { InboxSection, OutgoingSection } from './InboxSections';
 import { LoginSection } from './LoginSection';
 import { ClockAndPayoutSection, NotificationSection } from './ServerSections';

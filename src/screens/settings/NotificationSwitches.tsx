@@ -11,7 +11,7 @@ import {
 import type { IconName } from '../../components/Icon';
 import { ListRow, ListSection, SwitchRow } from '../../components/ListRow';
 import { SkeletonBlock } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { OfflineReason } from '../../components/WriteButton';
 import { useToast } from '../../context/ToastContext';
 
 interface SwitchDefinition {
@@ -44,7 +44,6 @@ export function NotificationSwitches() {
   const { t } = useTranslation();
   const role = useAccount().data?.role ?? 'seeker';
   const { data: settings, error, isFetching, refetch } = useAccountSettings();
-  const isOnline = useIsOnline();
   return (
     <ListSection title={t('notifications:title')}>
       {!settings && error && !isFetching ? (
@@ -64,11 +63,7 @@ export function NotificationSwitches() {
           />
         ))
       )}
-      {!isOnline && (
-        <Text variant="meta" color="textSecondary" isCentered>
-          {t('common:offline.writeDisabled')}
-        </Text>
-      )}
+      <OfflineReason />
     </ListSection>
   );
 }

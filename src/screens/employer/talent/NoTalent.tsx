@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '../../../api/limits';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-
-const WIDENING_STEP_KM = 5;
+import { widenRadius } from '../../../utils/widenRadius';
 
 interface NoTalentProps {
   radiusKm: number;
@@ -13,10 +11,7 @@ interface NoTalentProps {
 
 export function NoTalent({ radiusKm, onChangeRadius }: NoTalentProps) {
   const { t } = useTranslation();
-  const widerKm = Math.min(
-    radiusKm + WIDENING_STEP_KM,
-    limits.RadiusKm.maximum,
-  );
+  const widerKm = widenRadius(radiusKm);
   return (
     <EmptyState
       icon="office-building"

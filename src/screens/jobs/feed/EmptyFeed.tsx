@@ -12,9 +12,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { formatNumber } from '../../../utils/format';
+import { widenRadius } from '../../../utils/widenRadius';
 import { countFilters } from './filters';
 
-const WIDEN_STEP_KM = 5;
 const MAX_RADIUS_KM = limits.RadiusKm.maximum;
 
 interface EmptyFeedProps {
@@ -35,7 +35,7 @@ function EmptyRadius({ area }: Pick<EmptyFeedProps, 'area'>) {
   const navigation = useNavigation();
   const histogram = useJobHistogram({ lat: area.lat, lng: area.lng }).data;
   const canWiden = area.radius_km < MAX_RADIUS_KM;
-  const widerKm = Math.min(area.radius_km + WIDEN_STEP_KM, MAX_RADIUS_KM);
+  const widerKm = widenRadius(area.radius_km);
   const nearestKm = histogram?.nearest_km ?? 0;
   return (
     <EmptyState
