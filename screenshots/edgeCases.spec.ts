@@ -28,6 +28,10 @@ test('seeker edge cases', async ({ app, phone, backend }) => {
   await app.tap('jobs:feed.map', 'tab');
   await app.tap('map:cluster');
   await app.capture('jobs on one spot');
+  await app.tapItem('Cook');
+  await app.tap('jobs:detail.apply');
+  await app.capture('just applied');
+  await app.goBack();
   await app.tap('jobs:feed.savedJobs');
   await app.capture('saved');
   await app.tapItem('Cashier');

@@ -20,7 +20,7 @@ const IDLE_MS = 400;
 // The browser ignores allowFontScaling and maxFontSizeMultiplier, so the exceptions are repeated here.
 const LARGE_TEXT_CSS = `
   body { text-size-adjust: 130%; }
-  [role=tab] > [dir] { text-size-adjust: 115%; }
+  [role=tab] { text-size-adjust: 115%; }
   [aria-hidden=true], [role=img] { text-size-adjust: 100%; }`;
 
 /** Drives the app by translation key, so that a scene runs in every language. */

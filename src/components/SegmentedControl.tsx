@@ -2,7 +2,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStylesHook, radius, shadows, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_TAB_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -41,6 +41,7 @@ export function SegmentedControl<Value extends string>({
                 variant={isSelected ? 'label' : 'bodyMedium'}
                 color={color}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
@@ -71,7 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },

@@ -12,6 +12,8 @@ import {
 } from '../theme';
 
 export const MAX_FONT_SCALE = 1.5;
+/** For tabs, whose labels share one line. */
+export const MAX_TAB_FONT_SCALE = 1.15;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

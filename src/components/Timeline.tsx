@@ -34,7 +34,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
               )}
             </View>
             <Column isFlexible style={hasNext && styles.spaced}>
-              <Row>
+              <Row style={styles.heading}>
                 <Text variant="label" style={styles.title}>
                   {title}
                 </Text>
@@ -62,5 +62,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   line: { flex: 1, width: 2, backgroundColor: colors.divider },
   doneLine: { backgroundColor: colors.success },
   spaced: { paddingBottom: spacing.md },
+  heading: { alignItems: 'baseline' },
   title: { flex: 1 },
 }));

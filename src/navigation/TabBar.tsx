@@ -7,7 +7,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
-import { Text } from '../components/Text';
+import { MAX_TAB_FONT_SCALE, Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook, radius, shadows, sizes, spacing } from '../theme';
 import { TabBarBackdrop } from './TabBarBackdrop';
@@ -80,7 +80,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
                 variant={isFocused ? 'metaStrong' : 'meta'}
                 color={isFocused ? 'link' : 'textSecondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
               >
                 {title}
               </Text>
@@ -103,6 +103,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     minHeight: sizes.tabBar,
     marginHorizontal: 10,
+    paddingHorizontal: spacing.xs,
     flexDirection: 'row',
     borderRadius: radius.tabBar,
     borderWidth: 1,
@@ -110,7 +111,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   dot: {
     position: 'absolute',
     top: 0,

@@ -11,7 +11,13 @@ import { IconTile } from '../../components/IconTile';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { createStylesHook, radius, shadows, spacing } from '../../theme';
+import {
+  createStylesHook,
+  radius,
+  shadows,
+  spacing,
+  useIsSmallScreen,
+} from '../../theme';
 
 const roleIcons: Record<Role, IconName> = {
   seeker: 'briefcase-search',
@@ -21,6 +27,7 @@ const roleIcons: Record<Role, IconName> = {
 export function RoleChoiceScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   const [selectedRole, setSelectedRole] = useState<Role>('seeker');
   const [isConfirming, setIsConfirming] = useState(false);
   const setRole = useSetRole();
@@ -35,7 +42,7 @@ export function RoleChoiceScreen() {
     <Screen>
       <ScrollContent isForm contentContainerStyle={styles.content}>
         <Column gap="xs">
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isSmallScreen ? 'title' : 'display'}>
             {t('auth:role.title')}
           </Text>
           <Text color="textSecondary">{t('auth:role.body')}</Text>
@@ -110,7 +117,7 @@ function RoleCard({
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { justifyContent: 'center' },
-  card: { gap: spacing.lg, padding: spacing.xl, borderRadius: radius.sheet },
+  card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
   primaryCard: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,

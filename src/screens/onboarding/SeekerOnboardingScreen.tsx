@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsSmallScreen } from '../../theme';
 import { HomeField } from '../profile/form/HomeField';
 import { TravelFields } from '../profile/form/TravelFields';
 import { OnboardingFooter } from './OnboardingFooter';
@@ -25,6 +26,7 @@ export function SeekerOnboardingScreen() {
   if (isLoading) {
     return <Screen>{null}</Screen>;
   }
+  const isSmallScreen = useIsSmallScreen();
   const StepComponent = stepComponents[step];
   return (
     <FormProvider {...form}>
@@ -40,10 +42,15 @@ export function SeekerOnboardingScreen() {
       >
         <ScrollContent key={step} isForm>
           <Column>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isSmallScreen ? 'section' : 'title'}>
               {t(`onboarding:${step}.title`)}
             </Text>
-            <Text color="textSecondary">{t(`onboarding:${step}.body`)}</Text>
+            <Text
+              variant={isSmallScreen ? 'meta' : 'body'}
+              color="textSecondary"
+            >
+              {t(`onboarding:${step}.body`)}
+            </Text>
           </Column>
           <StepComponent />
         </ScrollContent>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Stack';
@@ -12,7 +13,7 @@ export function CandidateProfile({ candidate }: { candidate: Candidate }) {
   const jobTypes = candidate.job_types.map(type => t(`common:jobType.${type}`));
   return (
     <Column gap="lg">
-      <Row gap="lg">
+      <Row isWrapping gap="lg">
         <Fact
           label={t('hiring:candidate.experience')}
           value={t('common:years', { count: candidate.experience_years })}
@@ -50,7 +51,7 @@ export function CandidateProfile({ candidate }: { candidate: Candidate }) {
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
-    <Column isFlexible>
+    <Column style={styles.fact}>
       <Text variant="meta" color="textSecondary">
         {label}
       </Text>
@@ -58,3 +59,5 @@ function Fact({ label, value }: { label: string; value: string }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1 } });

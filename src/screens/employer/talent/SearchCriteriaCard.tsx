@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { height: 136, borderRadius: 0 },
   body: { paddingBottom: spacing.md },
-  area: { flex: 1, marginLeft: spacing.lg },
+  area: { flex: 1, marginLeft: spacing.lg, marginVertical: spacing.sm },
   change: { paddingHorizontal: spacing.lg },
   skills: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -55,4 +55,4 @@ export function WithdrawButton({ application }: { application: Application }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

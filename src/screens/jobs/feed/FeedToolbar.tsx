@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing, useIsSmallScreen } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 
 export type FeedView = 'list' | 'map';
@@ -39,6 +39,7 @@ export function FeedToolbar({
   onViewChange,
 }: FeedToolbarProps) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
   const closeSortSheet = () => setIsSortSheetVisible(false);
   return (
@@ -48,7 +49,7 @@ export function FeedToolbar({
         onPress={() => setIsSortSheetVisible(true)}
         style={styles.summary}
       >
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant={isSmallScreen ? 'label' : 'cardTitle'} numberOfLines={2}>
           {totalCount === undefined
             ? t('jobs:feed.title')
             : t('jobs:feed.count', {
