@@ -5,10 +5,18 @@ import { hasErrorCode } from '../api/errors';
 import { useReversePlace } from '../api/places';
 import type { Place } from '../api/schema';
 import { useServices } from '../context/ServicesContext';
+import { i18n } from '../i18n';
 import type { Position } from '../utils/geo';
 
 export interface PickedLocation extends Position {
   label: string;
+}
+
+/** Returns undefined for a location that could not be named, so that the server names it. */
+export function getLabelToSave(location: PickedLocation): string | undefined {
+  return location.label === i18n.t('pickers:location.unnamed')
+    ? undefined
+    : location.label;
 }
 
 export type LocationStatus =

@@ -7,11 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import {
-  buildHistogram,
-  buildPlace,
-  buildProfile,
-} from '../../../test/builders/profile';
+import { buildHistogram, buildProfile } from '../../../test/builders/profile';
 import { pressControl } from '../../../test/controls';
 import { listRequests, refuse } from '../../../test/fakeApi';
 import {
@@ -227,17 +223,16 @@ test('shows no step until the draft has been read', async () => {
   expect(screen.queryByText(WORK_TITLE)).not.toBeOnTheScreen();
 });
 
-test('a home that was pinned offline is saved with the name of its area', async () => {
+test('a home that was pinned offline is left for the server to name', async () => {
   const { requests } = renderStep('travel', {
     values: { home: { ...filledValues.home, label: 'Pinned location' } },
-    routes: { 'GET /places/reverse': buildPlace() },
   });
 
   await pressControl('Show 30 jobs');
 
   await waitFor(() =>
-    expect(listRequests(requests, 'PUT /profile')[0].body.home_label).toBe(
-      'Kothrud, Pune, Maharashtra',
+    expect(listRequests(requests, 'PUT /profile')[0].body).not.toHaveProperty(
+      'home_label',
     ),
   );
 });

@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/errors';
-import { useReversePlace } from '../../api/places';
 import { useCreateProfile } from '../../api/profile';
 import { useCheckReferralCode } from '../../api/referrals';
 import { usePendingReferralCode } from '../../context/PendingLinkContext';
@@ -39,7 +37,6 @@ function findRefusedField(form: UseFormReturn<OnboardingValues>) {
 }
 
 export function useOnboarding() {
-  const { t } = useTranslation();
   const form = useForm<OnboardingValues>({
     defaultValues: { ...emptyProfileForm, step: 'work' },
   });
@@ -54,7 +51,6 @@ export function useOnboarding() {
   const linkCode = usePendingReferralCode();
   const checkReferralCode = useCheckReferralCode();
   const createProfile = useCreateProfile();
-  const reversePlace = useReversePlace();
 
   // Restoring the draft replaces every value, so the code is filled in again afterwards.
   useEffect(() => {
@@ -87,24 +83,12 @@ export function useOnboarding() {
     setStep('home');
   }
 
-  /** Names a home that was pinned without a connection. If that fails again, it keeps the generic label. */
-  async function nameHome(home: OnboardingValues['home']) {
-    if (home?.label !== t('pickers:location.unnamed')) {
-      return home;
-    }
-    return reversePlace.mutateAsync(home).then(
-      ({ label }) => ({ ...home, label }),
-      () => home,
-    );
-  }
-
   async function submitProfile({
     step: lastStep,
     ...values
   }: OnboardingValues) {
     try {
-      const home = await nameHome(values.home);
-      await createProfile.mutateAsync(toProfileInput({ ...values, home }));
+      await createProfile.mutateAsync(toProfileInput(values));
       finishDraft();
     } catch (error) {
       setServerError(form, toFormError(error));

@@ -47,3 +47,11 @@ test('an unedited form sends the values of its job', () => {
     { seed: 1 },
   );
 });
+
+test('a workplace that could not be named is left for the server to name', () => {
+  const job = buildCompanyJob({ location_label: 'Pinned location' });
+
+  expect(
+    toJobInput(toJobValues(buildCompany(), job)).location_label,
+  ).toBeUndefined();
+});

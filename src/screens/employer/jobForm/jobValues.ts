@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { limits } from '../../../api/limits';
 import type { Company, Job, JobInput, JobType } from '../../../api/schema';
 import type { PickedLocation } from '../../../components/LocationPicker';
+import { getLabelToSave } from '../../../components/useLocationPicker';
 import { toLatinDigits } from '../../../utils/digits';
 import { formatNumber } from '../../../utils/format';
 import { parseRupees } from '../../../utils/parseRupees';
@@ -66,6 +67,6 @@ export function toJobInput({ workplace, customPerk, ...values }: JobValues) {
     perks: [...new Set([...values.perks, customPerk.trim()])].filter(Boolean),
     lat: workplace.lat,
     lng: workplace.lng,
-    location_label: workplace.label,
+    location_label: getLabelToSave(workplace),
   } satisfies JobInput;
 }
