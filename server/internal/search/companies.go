@@ -76,17 +76,18 @@ func (t *companyTable) put(id uuid.UUID, row company) {
 	t.earliestExpiry = min(t.earliestExpiry, row.expiry)
 }
 
+func (t *companyTable) mayHaveExpired(now time.Time) bool { return now.UnixMicro() >= t.earliestExpiry }
+
 // listExpired returns the companies whose feedback includes a rating that has expired by now.
 func (t *companyTable) listExpired(now time.Time) []uuid.UUID {
-	nowMicros := now.UnixMicro()
-	if nowMicros < t.earliestExpiry {
+	if !t.mayHaveExpired(now) {
 		return nil
 	}
 	var expiredIDs []uuid.UUID
 	t.earliestExpiry = never
 	for id, index := range t.indexByID {
 		t.earliestExpiry = min(t.earliestExpiry, t.expiries[index])
-		if t.expiries[index] <= nowMicros {
+		if t.expiries[index] <= now.UnixMicro() {
 			expiredIDs = append(expiredIDs, id)
 		}
 	}

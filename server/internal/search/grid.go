@@ -3,6 +3,7 @@ package search
 import (
 	"math"
 	"slices"
+	"sort"
 
 	"github.com/google/uuid"
 
@@ -40,6 +41,7 @@ type identity struct {
 }
 
 type cell struct {
+	column int16
 	centre geo.Vector
 	// entries, vectors and identities are parallel, so that a scan reads only the memory that it needs.
 	entries    []entry
@@ -61,11 +63,12 @@ type location struct {
 
 // grid groups entries into square cells of cellDegrees.
 type grid struct {
-	cells     map[cellKey]*cell
+	// rows holds the cells of each row by ascending column, so that a scan visits no empty position.
+	rows      map[int16][]cell
 	locations map[uuid.UUID]location
 }
 
-func newGrid() grid { return grid{cells: map[cellKey]*cell{}, locations: map[uuid.UUID]location{}} }
+func newGrid() grid { return grid{rows: map[int16][]cell{}, locations: map[uuid.UUID]location{}} }
 
 func getCellKey(lat, lng float64) cellKey {
 	return cellKey{row: int16(math.Floor(lat / cellDegrees)), column: int16(math.Floor(lng / cellDegrees))}
@@ -75,14 +78,26 @@ func (k cellKey) centre() geo.Point {
 	return geo.Point{Lat: (float64(k.row) + 0.5) * cellDegrees, Lng: (float64(k.column) + 0.5) * cellDegrees}
 }
 
+// findColumn returns the index of the first of cells that is at or after column.
+func findColumn(cells []cell, column int16) int {
+	return sort.Search(len(cells), func(index int) bool { return cells[index].column >= column })
+}
+
+// findOrAddCell returns a pointer that is valid until the next call.
+func (g *grid) findOrAddCell(key cellKey) *cell {
+	cells := g.rows[key.row]
+	index := findColumn(cells, key.column)
+	if index == len(cells) || cells[index].column != key.column {
+		cells = slices.Insert(cells, index, cell{column: key.column, centre: key.centre().Vector()})
+		g.rows[key.row] = cells
+	}
+	return &cells[index]
+}
+
 // add inserts an id that the grid does not hold. The first skillCount of terms are its skills.
 func (g *grid) add(who identity, row entry, terms []termID, skillCount int) {
 	key := getCellKey(who.point.Lat, who.point.Lng)
-	target := g.cells[key]
-	if target == nil {
-		target = &cell{centre: key.centre().Vector()}
-		g.cells[key] = target
-	}
+	target := g.findOrAddCell(key)
 	terms = terms[:min(len(terms), maxTermCount)]
 	skills := terms[:min(len(terms), skillCount)]
 	row.skillSignature = computeSignature(skills)
@@ -101,7 +116,7 @@ func (g *grid) remove(id uuid.UUID) {
 	if !found {
 		return
 	}
-	target := g.cells[slot.key]
+	target := g.findOrAddCell(slot.key)
 	last := len(target.entries) - 1
 	target.unusedTermCount += int(target.entries[slot.index].termCount)
 	target.entries[slot.index] = target.entries[last]
@@ -111,16 +126,16 @@ func (g *grid) remove(id uuid.UUID) {
 	delete(g.locations, id)
 	target.entries, target.vectors, target.identities = target.entries[:last], target.vectors[:last], target.identities[:last]
 
-	if last == 0 {
-		delete(g.cells, slot.key)
-	} else if target.unusedTermCount > len(target.terms)/2 {
+	if target.unusedTermCount > len(target.terms)/2 {
 		target.compact()
 	}
 }
 
 func (g *grid) compact() {
-	for _, each := range g.cells {
-		each.compact()
+	for _, cells := range g.rows {
+		for index := range cells {
+			cells[index].compact()
+		}
 	}
 }
 

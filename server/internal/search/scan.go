@@ -50,11 +50,9 @@ func (g *grid) listCells(circle geo.Circle) []nearCell {
 	first, last := getCellKey(bounds.South, bounds.West), getCellKey(bounds.North, bounds.East)
 	var cells []nearCell
 	for row := first.row; row <= last.row; row++ {
-		for column := first.column; column <= last.column; column++ {
-			found := g.cells[cellKey{row: row, column: column}]
-			if found == nil {
-				continue
-			}
+		rowCells := g.rows[row]
+		for index := findColumn(rowCells, first.column); index < len(rowCells) && rowCells[index].column <= last.column; index++ {
+			found := &rowCells[index]
 			km := geo.ChordToKm(origin.SquaredChord(found.centre))
 			near := nearCell{cell: found, origin: &origin, minDistance: geo.RoundKm(max(0, km-cellRadiusKm)), maxDistance: geo.RoundKm(km + cellRadiusKm)}
 			if near.minDistance.IsWithin(circle.RadiusKm) {

@@ -2,6 +2,7 @@ package search
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -15,6 +16,11 @@ const syncTimeout = 2 * time.Minute
 type snapshot struct {
 	xmax           int64
 	inProgressXIDs []int64
+}
+
+// equals reports that no transaction ended between the two snapshots.
+func (s snapshot) equals(other snapshot) bool {
+	return s.xmax == other.xmax && slices.Equal(s.inProgressXIDs, other.inProgressXIDs)
 }
 
 // isChanged selects the rows written by transactions that the snapshot ($1, $2) could not see.
@@ -47,27 +53,44 @@ func (i *Index) Sync(ctx context.Context) error {
 	defer cancel()
 
 	number := i.lastStartedSync.Add(1)
-	current := i.content.Load()
-	next, err := i.applyChanges(ctx, current)
-	if err != nil {
-		return err
-	}
-	if isRestored := next.xmax < current.snapshot.xmax; !isRestored {
-		current.snapshot = next
-	} else if err := i.reload(ctx); err != nil {
+	if err := i.catchUp(ctx); err != nil {
 		return err
 	}
 	i.lastCompletedSync = number
 	return nil
 }
 
+func (i *Index) catchUp(ctx context.Context) error {
+	current := i.content.Load()
+	next, err := i.takeSnapshot(ctx)
+	switch {
+	case err != nil:
+		return err
+	case next.xmax < current.snapshot.xmax: // The database was restored.
+		return i.reload(ctx)
+	case next.equals(current.snapshot) && !current.companies.mayHaveExpired(i.clock.Now()):
+		return nil
+	default:
+		return i.applyChanges(ctx, current, next)
+	}
+}
+
+func (i *Index) takeSnapshot(ctx context.Context) (taken snapshot, err error) {
+	err = i.pool.QueryRow(ctx, snapshotSQL).Scan(&taken.xmax, &taken.inProgressXIDs)
+	return taken, err
+}
+
 // reload replaces the content with a full read of the database.
-func (i *Index) reload(ctx context.Context) (err error) {
+func (i *Index) reload(ctx context.Context) error {
 	if err := i.restampFutureRows(ctx); err != nil {
 		return err
 	}
+	next, err := i.takeSnapshot(ctx)
+	if err != nil {
+		return err
+	}
 	loaded := newContent()
-	if loaded.snapshot, err = i.applyChanges(ctx, loaded); err != nil {
+	if err := i.applyChanges(ctx, loaded, next); err != nil {
 		return err
 	}
 	loaded.jobs.compact()
@@ -88,19 +111,20 @@ func (i *Index) restampFutureRows(ctx context.Context) error {
 	return i.pool.SendBatch(ctx, batch).Close()
 }
 
-// applyChanges reads, in one round trip, what target.snapshot could not see, and returns the next snapshot.
-// That snapshot is taken first, so each later statement sees at least as much. Applying a row twice is harmless.
-func (i *Index) applyChanges(ctx context.Context, target *content) (snapshot, error) {
+// applyChanges reads, in one round trip, what target.snapshot could not see, and advances it to next.
+// next was taken earlier, so each statement sees at least as much. Applying a row twice is harmless.
+func (i *Index) applyChanges(ctx context.Context, target *content, next snapshot) error {
 	now, previous := i.clock.Now(), target.snapshot
-	var next snapshot
 	batch := &pgx.Batch{}
 	batch.Queue(pinPlansSQL)
-	batch.Queue(snapshotSQL).QueryRow(func(row pgx.Row) error { return row.Scan(&next.xmax, &next.inProgressXIDs) })
 	// Tombstones come first, because a deleted id may have been inserted again.
 	batch.Queue(tombstonesSQL, previous.xmax, previous.inProgressXIDs).Query(target.applyTombstones)
 	batch.Queue(companiesSQL, previous.xmax, previous.inProgressXIDs, target.companies.listExpired(now), getWindowStart(now)).Query(target.applyCompanies)
 	batch.Queue(jobsSQL, previous.xmax, previous.inProgressXIDs).Query(target.applyJobs)
 	batch.Queue(seekersSQL, previous.xmax, previous.inProgressXIDs).Query(target.applySeekers)
-	err := i.pool.SendBatch(ctx, batch).Close()
-	return next, err
+	if err := i.pool.SendBatch(ctx, batch).Close(); err != nil {
+		return err
+	}
+	target.snapshot = next
+	return nil
 }
