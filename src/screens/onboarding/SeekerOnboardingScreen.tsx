@@ -21,12 +21,12 @@ const stepComponents: Record<Step, ComponentType> = {
 
 export function SeekerOnboardingScreen() {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const { form, step, isLoading, submitStep, goBack, skipHome } =
     useOnboarding();
   if (isLoading) {
     return <Screen>{null}</Screen>;
   }
-  const isSmallScreen = useIsSmallScreen();
   const StepComponent = stepComponents[step];
   return (
     <FormProvider {...form}>
