@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildUser } from '../../../test/builders/account';
 import { fillField } from '../../../test/controls';
@@ -123,4 +124,14 @@ test('a seventh digit does not send the code again', async () => {
   await screen.findByText(/could not connect/);
 
   expect(listBodies(requests, 'POST /auth/otp/verify')).toHaveLength(1);
+});
+
+test('closes the keyboard before code entry opens its own', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderApp({ token: null, routes: { 'POST /auth/otp/request': challenge } });
+
+  await requestCode('9100000001');
+
+  await screen.findByLabelText('6-digit code');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildApplication } from '../../../../test/builders/applications';
 import { buildJobCard, buildJobDetail } from '../../../../test/builders/jobs';
@@ -221,4 +222,15 @@ test('the confirmation closes when a withdrawal happened but its response was lo
   await waitFor(() =>
     expect(screen.queryByText('Keep it')).not.toBeOnTheScreen(),
   );
+});
+
+test('no scroll view around the report sheet takes a tap to close the keyboard', async () => {
+  renderDetail();
+
+  await pressControl(/^Report/);
+
+  const tapModes = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .map(view => view.props.keyboardShouldPersistTaps);
+  expect(tapModes).toEqual(['handled', 'handled']);
 });
