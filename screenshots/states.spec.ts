@@ -125,3 +125,15 @@ test('offline', async ({ app, phone, seeker, recruiter }) => {
   await app.tap('employer:dashboard.postJob');
   await app.capture('new job');
 });
+
+test('recovery', async ({ app, page, seeker }) => {
+  // An application without a job makes its card throw while rendering.
+  await page.route('**/applications', route =>
+    route.fulfill({
+      json: { items: [{ id: '1' }], total_count: 1, next_cursor: null },
+    }),
+  );
+  await app.launch(seeker);
+  await app.tap('common:tab.applications', 'tab');
+  await app.capture('render error');
+});

@@ -92,7 +92,10 @@ export class App {
   }
 
   goBack() {
-    return this.tap('common:action.back');
+    // The name must match in full: in Hindi and Marathi, Withdraw starts with the word for Back.
+    return this.phone.tap(
+      new RegExp(`^${this.translate('common:action.back')}$`),
+    );
   }
 
   async closeModal() {

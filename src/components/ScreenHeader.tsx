@@ -18,9 +18,10 @@ interface HeaderProps {
 /** The header of a pushed screen: Back and a centred title. */
 export function ScreenHeader({
   title,
+  subtitle,
   action,
   onBack,
-}: HeaderProps & { onBack?(): void }) {
+}: HeaderProps & { subtitle?: string; onBack?(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -36,8 +37,23 @@ export function ScreenHeader({
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="cardTitle" isCentered numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="cardTitle"
+            isCentered
+            numberOfLines={subtitle ? 1 : 2}
+          >
             {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text
+            variant="meta"
+            color="textSecondary"
+            isCentered
+            numberOfLines={1}
+          >
+            {subtitle}
           </Text>
         ) : null}
       </View>

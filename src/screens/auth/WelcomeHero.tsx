@@ -43,6 +43,7 @@ const EXAMPLE_JOBS = [
 ] as const;
 
 const ILLUSTRATION_HEIGHT_PER_JOB_PAIR = 125;
+const HOME_SIZE = 72;
 
 export function WelcomeHero() {
   const { t } = useTranslation();
@@ -65,7 +66,7 @@ export function WelcomeHero() {
         }
       >
         <Rings />
-        {visibleJobCount > 0 && (
+        {illustrationHeight >= HOME_SIZE + spacing.lg && (
           <View style={styles.home}>
             <Icon name="home-heart" size={40} color="primary" />
           </View>
@@ -141,8 +142,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   home: {
     position: 'absolute',
-    width: 72,
-    height: 72,
+    width: HOME_SIZE,
+    height: HOME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

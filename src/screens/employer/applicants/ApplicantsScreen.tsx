@@ -12,8 +12,8 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RootScreenProps } from '../../../navigation/types';
+import { getLocality } from '../../../utils/placeLabel';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
-import { formatJobName } from '../shared/formatJobName';
 import { JobActions } from '../shared/JobActions';
 import { ApplicantCard } from './ApplicantCard';
 import { FilledNotice } from './FilledNotice';
@@ -40,7 +40,8 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
 
   const header = (
     <ScreenHeader
-      title={job && formatJobName(job)}
+      title={job?.title}
+      subtitle={job && getLocality(job.location_label)}
       action={
         job && (
           <IconButton

@@ -192,12 +192,10 @@ test('a suspended company sees no applicant', async () => {
   expect(screen.queryByText('Priya Kale')).toBeNull();
 });
 
-test('the title names the branch', async () => {
+test('the header names the branch', async () => {
   renderApplicants();
 
-  expect(
-    await screen.findByText('Billing Executive · Kothrud'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Kothrud')).toBeOnTheScreen();
 });
 
 test('a job with a vacant opening is not called filled', async () => {
