@@ -33,9 +33,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingLeft: 10,
+    paddingRight: 6,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
-  label: { flexShrink: 1 },
+  // A final Kannada conjunct overhangs its letter, and would be clipped without the padding.
+  label: { flexShrink: 1, paddingRight: spacing.xs },
 });

@@ -72,9 +72,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },
-  label: { flexShrink: 1 },
+  // A final Kannada conjunct overhangs its letter, and would be clipped without the padding.
+  label: { flexShrink: 1, paddingRight: spacing.xs },
 }));
