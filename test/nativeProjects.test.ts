@@ -84,7 +84,9 @@ describe('Android', () => {
   });
 
   test("has the app's name and colour", () => {
-    expect(readText(`${ANDROID}/res/values/strings.xml`)).toContain(displayName);
+    expect(readText(`${ANDROID}/res/values/strings.xml`)).toContain(
+      displayName,
+    );
     expect(readText(`${ANDROID}/res/values/colors.xml`)).toContain(
       lightColors.primary,
     );

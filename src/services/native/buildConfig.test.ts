@@ -1,7 +1,9 @@
 import { parseReleaseApiUrl } from './buildConfig';
 
 test('an HTTPS address loses its trailing slash', () => {
-  expect(parseReleaseApiUrl('https://api.test/v1/')).toBe('https://api.test/v1');
+  expect(parseReleaseApiUrl('https://api.test/v1/')).toBe(
+    'https://api.test/v1',
+  );
 });
 
 test.each(['', 'http://api.test', 'api.test', 'https://'])(

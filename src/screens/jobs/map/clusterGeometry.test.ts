@@ -1,11 +1,18 @@
 import { buildCluster, KOTHRUD } from '../../../../test/builders/map';
 import { fitCamera } from '../../../components/map/camera';
-import { getPinPosition, getZoomTarget, measureDistanceDp } from './clusterGeometry';
+import {
+  getPinPosition,
+  getZoomTarget,
+  measureDistanceDp,
+} from './clusterGeometry';
 
 test('a pin away from home stays on its position', () => {
   const cluster = buildCluster({ lat: 18.6 });
 
-  expect(getPinPosition(cluster, [cluster], KOTHRUD, 11)).toMatchObject({ lat: 18.6, lng: KOTHRUD.lng });
+  expect(getPinPosition(cluster, [cluster], KOTHRUD, 11)).toMatchObject({
+    lat: 18.6,
+    lng: KOTHRUD.lng,
+  });
 });
 
 test('a pin on home moves clear of the home pin and of its neighbour', () => {
@@ -19,9 +26,14 @@ test('a pin on home moves clear of the home pin and of its neighbour', () => {
 });
 
 test('a cluster that is wider than a small map still zooms in', () => {
-  const cluster = buildCluster({ bounds: { south: 18.4, west: 73.7, north: 18.6, east: 73.9 } });
+  const cluster = buildCluster({
+    bounds: { south: 18.4, west: 73.7, north: 18.6, east: 73.9 },
+  });
 
-  const camera = fitCamera(getZoomTarget(cluster, 11), { width: 220, height: 220 });
+  const camera = fitCamera(getZoomTarget(cluster, 11), {
+    width: 220,
+    height: 220,
+  });
 
   expect(camera.zoom).toBeGreaterThan(12);
 });
