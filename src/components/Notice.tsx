@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -36,7 +36,7 @@ export function Notice({
         <Text variant="meta" style={{ color: text }}>
           {message}
         </Text>
-        {children}
+        {children ? <View style={styles.action}>{children}</View> : null}
       </Column>
     </Row>
   );
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.card,
   },
+  action: { marginTop: spacing.xs },
 });

@@ -50,7 +50,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
         </Text>
       </Row>
       {invite.job && <SeekerJobCard job={invite.job} />}
-      <Row>
+      <Row isWrapping>
         <Button
           variant="neutral"
           label={t('applications:invite.decline')}
@@ -79,6 +79,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.tint,
   },
   heading: { paddingHorizontal: spacing.xs },
-  decline: { flex: 1 },
-  accept: { flex: 2 },
+  decline: { flexGrow: 1 },
+  accept: { flexGrow: 2 },
 }));

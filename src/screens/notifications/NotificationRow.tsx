@@ -5,7 +5,7 @@ import type { Notification, NotificationType } from '../../api/schema';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStylesHook, radius, spacing, type Tone } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
@@ -49,13 +49,17 @@ export function NotificationRow({
       {/* A newer server may send a type that this version does not know. */}
       <IconTile {...(tiles[type] ?? { icon: 'bell-outline' })} />
       <Column isFlexible style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Row>
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          {!read && <View style={styles.unreadDot} />}
+        </Row>
         <Text color={read ? 'textSecondary' : 'text'}>{body}</Text>
         <Text variant="meta" color={read ? 'textSecondary' : 'onTint'}>
           {age}
         </Text>
       </Column>
-      <View style={[styles.dot, !read && styles.unreadDot]} />
     </Card>
   );
 }
@@ -64,6 +68,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', padding: spacing.md },
   unread: { backgroundColor: colors.tint },
   text: { gap: 2 },
-  dot: { width: 8, height: 8, marginTop: 6, borderRadius: radius.pill },
-  unreadDot: { backgroundColor: colors.link },
+  title: { flex: 1 },
+  unreadDot: {
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.link,
+  },
 }));

@@ -9,7 +9,7 @@
 {{if .Rows}}
 <div class="card table">
   <table>
-    <thead><tr><th>Company</th><th>Recruiter</th><th>GSTIN</th><th>Status</th><th>Joined</th></tr></thead>
+    <thead><tr><th>Company</th><th>Recruiter</th><th>GSTIN</th><th>Open jobs</th><th>Status</th><th>Joined</th></tr></thead>
     <tbody>
       {{range .Rows}}
       <tr>
@@ -20,7 +20,8 @@
           </div>
         </td>
         <td>{{template "person" buildParams "Name" .RecruiterName "Phone" .Phone}}</td>
-        <td class="nowrap">{{with .GSTIN}}{{.}}{{else}}<span class="secondary-text">No GSTIN</span>{{end}}<small>Open jobs: {{formatNumber .OpenJobCount}}</small></td>
+        <td class="nowrap">{{with .GSTIN}}{{.}}{{else}}<span class="secondary-text">No GSTIN</span>{{end}}</td>
+        <td>{{formatNumber .OpenJobCount}}</td>
         <td>{{template "company_status" .}}</td>
         <td>{{template "time" .CreatedAt}}</td>
       </tr>
