@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import { openCompany, signInStaff } from './support/backOffice';
+import {
+  confirmWithReason,
+  openCompany,
+  signInStaff,
+} from './support/backOffice';
 import {
   createRecruiter,
   createSeeker,
@@ -14,12 +16,6 @@ test.use({ viewport: { width: 1280, height: 800 } });
 
 function formatPhone(phone: string): string {
   return `+91 ${phone.slice(0, 5)} ${phone.slice(5)}`;
-}
-
-async function confirmWithReason(page: Page, label: string, reason: string) {
-  const dialog = page.getByRole('dialog');
-  await dialog.getByRole('textbox').fill(reason);
-  await dialog.getByRole('button', { name: label }).click();
 }
 
 test('staff verify a company, and the audit log records it', async ({

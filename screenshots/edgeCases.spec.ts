@@ -1,4 +1,8 @@
-import { openCompany, signInStaff } from '../e2e/support/backOffice';
+import {
+  confirmWithReason,
+  openCompany,
+  signInStaff,
+} from '../e2e/support/backOffice';
 import {
   allocateEmptyPosition,
   createRecruiter,
@@ -66,17 +70,33 @@ test('employer edge cases', async ({ app, page, backend }) => {
   await signInStaff(page, backend);
   await openCompany(page, name);
   await page.getByRole('button', { name: 'Suspend' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('textbox')
-    .fill('Asked applicants for money');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Suspend' })
-    .click();
+  await confirmWithReason(page, 'Suspend', 'Asked applicants for money');
   await page.getByRole('status').waitFor();
   await app.launch(recruiter);
   await app.capture('suspended dashboard');
   await app.tap('common:tab.talent', 'tab');
   await app.capture('suspended talent');
+});
+
+test('returned company', async ({ app, page, backend }) => {
+  const name = 'Tulsi Tiffin Service';
+  const recruiter = await createRecruiter(backend, allocateEmptyPosition(), {
+    name,
+    isVerified: false,
+  });
+  await publishJob(recruiter);
+  await signInStaff(page, backend);
+  await openCompany(page, name);
+  await page.getByRole('button', { name: 'Return' }).click();
+  await confirmWithReason(page, 'Return', 'Add the GSTIN on your shop licence');
+  await page.getByRole('status').waitFor();
+
+  await app.launch(recruiter);
+  await app.capture('dashboard');
+  await app.tap('common:tab.talent', 'tab');
+  await app.capture('talent');
+  await app.tap('common:tab.company', 'tab');
+  await app.capture('company');
+  await app.tap('employer:status.returned.action');
+  await app.capture('edit company');
 });

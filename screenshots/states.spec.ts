@@ -59,6 +59,25 @@ const employerScreens: LoadingScreen[] = [
   },
 ];
 
+const employerDetailScreens: LoadingScreen[] = [
+  {
+    name: 'applicant',
+    paths: /^\/applications\/[\w-]{36}$/,
+    async open(app) {
+      await app.tapItem('Billing Executive');
+      await app.tapItem('Priya Kale');
+    },
+  },
+  {
+    name: 'edit job',
+    paths: /^\/company\/jobs\/[\w-]{36}$/,
+    async open(app) {
+      await app.tap('employer:job.menu');
+      await app.tap('employer:action.edit');
+    },
+  },
+];
+
 /** Captures each screen while its requests stall, after they time out, and after they fail. */
 async function captureLoadingStates(
   app: App,
@@ -99,6 +118,9 @@ test('seeker loading', ({ app, seeker }) =>
 
 test('employer loading', ({ app, recruiter }) =>
   captureLoadingStates(app, recruiter, employerScreens));
+
+test('employer detail loading', ({ app, recruiter }) =>
+  captureLoadingStates(app, recruiter, employerDetailScreens));
 
 test('offline', async ({ app, phone, seeker, recruiter }) => {
   await app.launch(seeker);

@@ -20,3 +20,13 @@ export async function openCompany(page: Page, name: string) {
   await page.waitForURL(/tab=all/);
   await page.getByRole('link', { name }).first().click();
 }
+
+export async function confirmWithReason(
+  page: Page,
+  label: string,
+  reason: string,
+) {
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox').fill(reason);
+  await dialog.getByRole('button', { name: label }).click();
+}

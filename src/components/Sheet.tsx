@@ -12,11 +12,18 @@ import { Text } from './Text';
 
 interface SheetProps extends ModalProps {
   title: string;
+  subtitle?: string;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
 
-export function Sheet({ title, footer, children, ...modalProps }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  children,
+  ...modalProps
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,9 +34,16 @@ export function Sheet({ title, footer, children, ...modalProps }: SheetProps) {
       >
         <View style={styles.handle} />
         <Row style={styles.header}>
-          <Text role="heading" variant="section" style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="meta" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
           <IconButton
             icon="close"
             label={t('common:action.close')}

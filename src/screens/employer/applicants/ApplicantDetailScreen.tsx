@@ -30,7 +30,9 @@ export function ApplicantDetailScreen({
   const isSuspended = useCompany().data?.status === 'suspended';
   const refreshControl = useRefreshControl(query.refetch);
   const { actions, dialogs } = useApplicantActions();
-  const header = <ScreenHeader title={query.data?.job.title} />;
+  const header = (
+    <ScreenHeader title={query.data?.job.title ?? t('hiring:applicantTitle')} />
+  );
 
   if (isSuspended) {
     return (

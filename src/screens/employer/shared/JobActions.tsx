@@ -8,8 +8,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
 import type { Tone } from '../../../theme';
+import { getLocality } from '../../../utils/placeLabel';
 import { CloseJobDialog, DeleteDraftDialog } from './EndJobDialogs';
-import { formatJobName } from './formatJobName';
 
 type JobAction = 'edit' | 'duplicate' | 'findPeople' | 'close' | 'delete';
 
@@ -64,7 +64,8 @@ export function JobActions({ job, onFinish }: { job: Job; onFinish(): void }) {
   return (
     <Sheet
       {...modalProps}
-      title={formatJobName(job)}
+      title={job.title}
+      subtitle={getLocality(job.location_label)}
       onHidden={runSelectedAction}
     >
       <Column>
