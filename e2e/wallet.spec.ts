@@ -7,6 +7,7 @@ import {
   createSeekerWithBalance,
   KOTHRUD,
   publishJob,
+  settlePayout,
 } from './support/builders';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -38,15 +39,6 @@ async function withdrawByUpi(phone: Phone) {
   await phone.page.getByLabel('UPI ID').last().fill('priya@okaxis');
   await phone.tap('Continue');
   await phone.tap('Confirm withdrawal');
-}
-
-async function settlePayout(
-  backend: Backend,
-  seeker: Account,
-  outcome: 'paid' | 'failed',
-) {
-  const { data: payouts } = await seeker.api.GET('/payouts');
-  await backend.postDev(`/payouts/${payouts!.items[0].id}/settle`, { outcome });
 }
 
 test('a referral qualifies on the first application and pays ₹100 after 7 days', async ({

@@ -35,6 +35,7 @@ test('seeker edge cases', async ({ app, phone, backend }) => {
   await app.tapItem('Cook');
   await app.tap('jobs:detail.apply');
   await app.capture('just applied');
+  await app.waitUntilToastHides();
   await app.goBack();
   await app.tap('jobs:feed.savedJobs');
   await app.capture('saved');

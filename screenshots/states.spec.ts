@@ -1,4 +1,5 @@
 import type { Account } from '../e2e/support/backend';
+import { createSeekerWithPayout } from '../e2e/support/builders';
 import { REQUEST_TIMEOUT_MS } from '../src/api/client';
 import type { App } from './support/app';
 import { test } from './support/fixtures';
@@ -32,6 +33,43 @@ const seekerScreens: LoadingScreen[] = [
     name: 'profile',
     paths: /^\/profile$/,
     open: app => app.tap('common:tab.profile', 'tab'),
+  },
+];
+
+async function openWalletHistory(app: App) {
+  await app.tap('common:tab.refer', 'tab');
+  await app.tap('wallet:history.open');
+}
+
+async function openSettings(app: App) {
+  await app.tap('common:tab.profile', 'tab');
+  await app.tap('settings:title');
+}
+
+const seekerDetailScreens: LoadingScreen[] = [
+  {
+    name: 'notifications',
+    paths: /^\/notifications$/,
+    open: app => app.tap('notifications:title'),
+  },
+  { name: 'history', paths: /^\/wallet\/entries$/, open: openWalletHistory },
+  {
+    name: 'withdrawal',
+    paths: /^\/payouts\/[\w-]{36}$/,
+    async open(app) {
+      await openWalletHistory(app);
+      await app.tap('wallet:history.payouts.tab', 'tab');
+      await app.tapItem(/@okaxis/);
+    },
+  },
+  { name: 'settings', paths: /^\/account\/settings$/, open: openSettings },
+  {
+    name: 'delete account',
+    paths: /^\/account\/deletion-preview$/,
+    async open(app) {
+      await openSettings(app);
+      await app.tap('settings:delete.title');
+    },
   },
 ];
 
@@ -115,6 +153,11 @@ async function captureLoadingStates(
 
 test('seeker loading', ({ app, seeker }) =>
   captureLoadingStates(app, seeker, seekerScreens));
+
+test('seeker detail loading', async ({ app, backend }) => {
+  const seeker = await createSeekerWithPayout(backend, 300);
+  await captureLoadingStates(app, seeker, seekerDetailScreens);
+});
 
 test('employer loading', ({ app, recruiter }) =>
   captureLoadingStates(app, recruiter, employerScreens));

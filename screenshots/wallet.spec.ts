@@ -1,4 +1,4 @@
-import { createSeeker } from '../e2e/support/builders';
+import { createSeekerWithBalance, settlePayout } from '../e2e/support/builders';
 import { test } from './support/fixtures';
 
 test('referrals', async ({ app, seeker }) => {
@@ -14,11 +14,7 @@ test('referrals', async ({ app, seeker }) => {
 });
 
 test('withdrawal', async ({ app, backend }) => {
-  const seeker = await createSeeker(backend);
-  await backend.postDev('/wallet/credit', {
-    user_id: seeker.userId,
-    amount_inr: 300,
-  });
+  const seeker = await createSeekerWithBalance(backend, 300);
   await app.launch(seeker);
   await app.tap('common:tab.refer', 'tab');
   await app.tap('wallet:balance.withdraw');
@@ -35,17 +31,24 @@ test('withdrawal', async ({ app, backend }) => {
   await app.tap('wallet:confirm.action');
   await app.capture('requested');
 
-  const { data: payouts } = await seeker.api.GET('/payouts');
-  await backend.postDev(`/payouts/${payouts!.items[0].id}/settle`, {
-    outcome: 'failed',
-  });
-  await app.page
-    .getByText(app.matchText('wallet:payout.step.failed'))
-    .first()
-    .waitFor();
+  await settlePayout(backend, seeker, 'failed');
+  await app.page.getByRole('status').waitFor();
   await app.capture('failed');
+  await app.waitUntilToastHides();
+
+  await app.goBack();
+  await app.tap('wallet:balance.withdraw');
+  await app.fill('wallet:method.upi', 'priya@okaxis');
+  await app.tap('common:action.continue');
+  await app.tap('wallet:confirm.action');
+  await app.waitUntilIdle();
+  await settlePayout(backend, seeker, 'paid');
+  await app.page.getByRole('status').waitFor();
+  await app.waitUntilToastHides();
+  await app.capture('paid');
   await app.goBack();
   await app.tap('wallet:history.open');
+  await app.capture('activity');
   await app.tap('wallet:history.payouts.tab', 'tab');
   await app.capture('withdrawals');
 });

@@ -1,7 +1,11 @@
+import { expect } from '@playwright/test';
+
 import { openCompany, signInStaff } from '../e2e/support/backOffice';
 import {
   createRecruiter,
   createSeeker,
+  createSeekerWithPayout,
+  KOTHRUD,
   publishJob,
 } from '../e2e/support/builders';
 import { languages } from '../src/i18n';
@@ -12,21 +16,13 @@ test.describe('on a laptop', () => {
 
   test('back office', async ({ page, sheet, server, backend }) => {
     const job = await publishJob(await createRecruiter(backend));
-    const seeker = await createSeeker(backend);
+    const seeker = await createSeekerWithPayout(backend, 300);
     await seeker.api.POST('/disputes', {
       body: {
         subject_type: 'job',
         subject_id: job.id,
         reason: 'asks_for_money',
       },
-    });
-    await backend.postDev('/wallet/credit', {
-      user_id: seeker.userId,
-      amount_inr: 300,
-    });
-    await seeker.api.POST('/payouts', {
-      params: { header: { 'Idempotency-Key': seeker.userId } },
-      body: { amount_inr: 300, method: 'upi', upi_id: 'priya.kale@okaxis' },
     });
 
     await page.goto(server.backofficeUrl);
@@ -67,7 +63,6 @@ for (const [index, language] of languages.entries()) {
         job: `/j/${job.id}?ref=${code}`,
         referral: `/r/${code}`,
         'delete account': '/delete-account',
-        'confirm e-mail': '/confirm-email',
         'missing job': `/j/${seeker.userId}`,
       };
       for (const [label, path] of Object.entries(paths)) {
@@ -75,7 +70,22 @@ for (const [index, language] of languages.entries()) {
         await sheet.add(label);
       }
 
-      const { phone } = await createSeeker(backend);
+      const email = `priya.${language}@example.com`;
+      const { phone } = await createSeeker(backend, KOTHRUD, { email });
+      await expect.poll(() => backend.readEmailToken(email)).toBeDefined();
+      const tokens = {
+        'e-mail link invalid': 'unknown',
+        'e-mail confirmed': await backend.readEmailToken(email),
+      };
+      await page.goto(`${backend.apiUrl}/confirm-email`);
+      await sheet.add('confirm e-mail');
+      for (const [label, token] of Object.entries(tokens)) {
+        await page.goto(`${backend.apiUrl}/confirm-email?token=${token}`);
+        await page.getByRole('button').click();
+        await page.getByRole('button').waitFor({ state: 'detached' });
+        await sheet.add(label);
+      }
+
       await page.goto(`${backend.apiUrl}/delete-account`);
       await page.getByRole('textbox').fill(phone);
       await page.keyboard.press('Enter');

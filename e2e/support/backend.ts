@@ -46,6 +46,14 @@ export class Backend {
     return items[0].body.match(/\d{6}/)[0];
   }
 
+  /** Returns the token in the newest confirmation link that was mailed to address. */
+  async readEmailToken(address: string): Promise<string | undefined> {
+    const { items } = await (
+      await fetch(`${this.apiUrl}/dev/mail?to=${encodeURIComponent(address)}`)
+    ).json();
+    return items[0]?.body.match(/token=(\w+)/)[1];
+  }
+
   async signIn(phone: string): Promise<Account> {
     const { token, user_id: userId } = await this.postDev('/sessions', {
       phone,

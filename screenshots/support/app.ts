@@ -103,6 +103,10 @@ export class App {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
+  waitUntilToastHides() {
+    return this.page.getByRole('status').waitFor({ state: 'hidden' });
+  }
+
   /** Keeps waitUntilIdle from waiting for a request that is stalled on purpose. */
   ignoreRequest(request: Request) {
     this.pendingRequests.delete(request);
