@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Stage, StageCounts } from '../../../api/schema';
 import { Column, Row } from '../../../components/Stack';
 import { stageTones } from '../../../components/StageBadge';
-import { Text } from '../../../components/Text';
+import { MAX_TAB_FONT_SCALE, Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 
@@ -53,7 +53,7 @@ function StageCount({ stage, count }: { stage: Stage; count: number }) {
   const { text, fill } = tones[stageTones[stage]];
   const isEmpty = count === 0;
   return (
-    <Column isFlexible gap="xs" style={styles.stage}>
+    <Column gap="xs" style={styles.stage}>
       <View
         style={[
           styles.circle,
@@ -72,7 +72,7 @@ function StageCount({ stage, count }: { stage: Stage; count: number }) {
         variant="meta"
         color="textSecondary"
         isCentered
-        maxFontSizeMultiplier={1.05}
+        maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
       >
         {t(`hiring:stage.${stage}`)}
       </Text>
@@ -90,7 +90,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: 1,
     backgroundColor: colors.divider,
   },
-  stage: { alignItems: 'center' },
+  // A long label takes width from the short ones.
+  stage: { flexGrow: 1, flexShrink: 1, minWidth: '20%', alignItems: 'center' },
   circle: {
     minWidth: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
