@@ -11,7 +11,6 @@ import { companyKey } from './company';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
 import type { Job, JobInput } from './schema';
 import { talentKey } from './talent';
-import { useIdempotencyKeys } from './useIdempotencyKeys';
 
 const companyJobsKey = ['companyJobs'] as const;
 
@@ -68,20 +67,23 @@ export function useCompanyJob(id: string) {
   });
 }
 
+interface SaveJobRequest {
+  body: JobInput;
+  /** Requests with the same key create one job. */
+  idempotencyKey?: string;
+}
+
 /** Updates the job with that id, or creates a job when id is undefined. */
 export function useSaveCompanyJob(id?: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const getIdempotencyKey = useIdempotencyKeys();
   return useMutation({
-    mutationFn: (body: JobInput) =>
+    mutationFn: ({ body, idempotencyKey }: SaveJobRequest) =>
       id
         ? readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }))
         : readData(
             api.POST('/jobs', {
-              params: {
-                header: { 'Idempotency-Key': getIdempotencyKey(body) },
-              },
+              params: { header: { 'Idempotency-Key': idempotencyKey } },
               body,
             }),
           ),

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 /** A key must be unique within one account, and need not be secret. */
-function generateIdempotencyKey(): string {
+export function generateIdempotencyKey(): string {
   return `${Date.now()}-${Math.random().toString(36).slice(2)}`;
 }
 

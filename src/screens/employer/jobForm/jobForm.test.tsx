@@ -11,7 +11,7 @@ import { buildPlace } from '../../../../test/builders/profile';
 import { fillField, pressControl } from '../../../../test/controls';
 import { createDeferred } from '../../../../test/deferred';
 import { renderEmployerApp } from '../../../../test/employer';
-import { listBodies, refuse } from '../../../../test/fakeApi';
+import { listBodies, listRequests, refuse } from '../../../../test/fakeApi';
 import { advanceTime } from '../../../../test/time';
 import { limits } from '../../../api/limits';
 
@@ -21,6 +21,21 @@ async function openJobForm(action) {
   await pressControl('Options for Billing Executive');
   await pressControl(action);
   await screen.findByLabelText('Job title');
+}
+
+/** Publishes a duplicate whose request fails. */
+async function failToPublish() {
+  const app = renderEmployerApp({ 'POST /jobs': refuse(504, 'Try again.') });
+  await openJobForm(/Duplicate job/);
+  await pressControl('Publish');
+  await screen.findByText('Try again.');
+  return app;
+}
+
+function listIdempotencyKeys(requests) {
+  return listRequests(requests, 'POST /jobs').map(request =>
+    request.headers.get('Idempotency-Key'),
+  );
 }
 
 test('a draft needs only a title', async () => {
@@ -109,6 +124,34 @@ test('a saved job leaves no stored values', async () => {
 
   await screen.findByText('Draft saved');
   expect(await services.storage.getItem('account:jobForm:post:new')).toBeNull();
+});
+
+test('publishing again after a restart repeats the idempotency key', async () => {
+  const { requests, services } = await failToPublish();
+  screen.unmount();
+  const restartedApp = renderEmployerApp(
+    { 'POST /jobs': echoJob },
+    { services: { storage: services.storage } },
+  );
+  await openJobForm(/Duplicate job/);
+
+  await pressControl('Publish');
+
+  await screen.findByText('Job published');
+  const [firstKey] = listIdempotencyKeys(requests);
+  expect(firstKey).toBeTruthy();
+  expect(listIdempotencyKeys(restartedApp.requests)).toEqual([firstKey]);
+});
+
+test('a job that changed after a failed request gets a new idempotency key', async () => {
+  const { requests } = await failToPublish();
+  await fillField('Job title', 'Cashier');
+
+  await pressControl('Publish');
+
+  await waitFor(() =>
+    expect(new Set(listIdempotencyKeys(requests)).size).toBe(2),
+  );
 });
 
 test('a duplicate moves to a known branch with one tap', async () => {

@@ -23,6 +23,8 @@ interface JobValues {
   perks: string[];
   /** Typed but not yet added. It is saved with the other perks. */
   customPerk: string;
+  /** The last request to create the job. It is stored with the other values, so that a retry after a restart has the same key. */
+  lastRequest?: { bodyJson: string; idempotencyKey: string };
 }
 
 export interface JobFieldsProps {
@@ -57,7 +59,12 @@ export function parseOpenings(text: string): number | undefined {
 }
 
 /** An empty salary_min is 0, and an empty salary_max equals salary_min. Only a draft can be saved with either. */
-export function toJobInput({ workplace, customPerk, ...values }: JobValues) {
+export function toJobInput({
+  workplace,
+  customPerk,
+  lastRequest: _lastRequest,
+  ...values
+}: JobValues) {
   const salaryMin = parseRupees(values.salary_min).amount ?? 0;
   return {
     ...values,

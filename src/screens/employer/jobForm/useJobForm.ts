@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveCompanyJob } from '../../../api/companyJobs';
-import type { Company, Job } from '../../../api/schema';
+import type { Company, Job, JobInput } from '../../../api/schema';
+import { generateIdempotencyKey } from '../../../api/useIdempotencyKeys';
 import { useToast } from '../../../context/ToastContext';
 import { setServerError } from '../../../utils/setServerError';
 import { useFormDraft } from '../../../utils/useFormDraft';
@@ -50,11 +51,24 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
       : t('employer:form.publishedHidden');
   }
 
+  /** The server ignores the body of a repeated key, so only an equal body reuses one. */
+  function assignIdempotencyKey(body: JobInput): string {
+    const bodyJson = JSON.stringify(body);
+    const { lastRequest } = form.getValues();
+    const idempotencyKey =
+      lastRequest?.bodyJson === bodyJson
+        ? lastRequest.idempotencyKey
+        : generateIdempotencyKey();
+    form.setValue('lastRequest', { bodyJson, idempotencyKey });
+    return idempotencyKey;
+  }
+
   // The user may leave during the request. Unlike the callbacks of mutate, this still removes the stored values.
   async function sendJob(status: 'draft' | 'open') {
     try {
-      const input = { ...toJobInput(form.getValues()), status };
-      const job = await saveJob.mutateAsync(input);
+      const body = { ...toJobInput(form.getValues()), status };
+      const idempotencyKey = editedJob ? undefined : assignIdempotencyKey(body);
+      const job = await saveJob.mutateAsync({ body, idempotencyKey });
       draft.finishDraft();
       toast.showSuccess(getSuccessMessage(job));
     } catch (error) {
@@ -87,7 +101,7 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
     control: form.control,
     draft,
     isPublished,
-    savingStatus: saveJob.isPending ? saveJob.variables.status : undefined,
+    savingStatus: saveJob.isPending ? saveJob.variables.body.status : undefined,
     saveDraft,
     publishJob: form.handleSubmit(() => sendJob('open')),
   };
