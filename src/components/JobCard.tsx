@@ -40,9 +40,11 @@ interface JobCardProps {
   onPress?(): void;
   /** An icon button for the bottom corner. It lies over the card, because a button cannot hold another. */
   action?: ReactNode;
+  /** Shows only the title, company, match, salary and distance, with no room for an action. */
+  isCompact?: boolean;
 }
 
-export function JobCard({ job, onPress, action }: JobCardProps) {
+export function JobCard({ job, onPress, action, isCompact }: JobCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -55,7 +57,7 @@ export function JobCard({ job, onPress, action }: JobCardProps) {
             shape="square"
           />
           <Column isFlexible>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant="cardTitle" numberOfLines={isCompact ? 1 : 2}>
               {job.title}
             </Text>
             <CompanyLine company={job.company} />
@@ -70,12 +72,23 @@ export function JobCard({ job, onPress, action }: JobCardProps) {
               {t('common:perMonth')}
             </Text>
           </Text>
-          <Badge tone="info" label={t(`common:jobType.${job.job_type}`)} />
+          <Badge
+            tone="info"
+            label={
+              isCompact && job.distance_km !== undefined
+                ? t('common:km', { distance: job.distance_km.toFixed(1) })
+                : t(`common:jobType.${job.job_type}`)
+            }
+          />
         </Row>
-        <CommuteStrip job={job} />
-        <Row gap="xs" style={action ? styles.besideAction : undefined}>
-          <JobBadges job={job} />
-        </Row>
+        {!isCompact && (
+          <>
+            <CommuteStrip job={job} />
+            <Row gap="xs" style={action ? styles.besideAction : undefined}>
+              <JobBadges job={job} />
+            </Row>
+          </>
+        )}
       </Card>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>

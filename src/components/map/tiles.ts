@@ -1,17 +1,14 @@
 import { type Camera, getWorldSize, type Size } from './camera';
 
-/** Tiles are shown at 78% to 157% of their size, so that their labels stay readable. */
-const ZOOM_ROUNDING_OFFSET = 0.35;
-
 export interface Tile {
   z: number;
   x: number;
   y: number;
 }
 
-/** Returns the tiles that cover the view. */
+/** Returns the tiles that cover the view, from the nearest zoom level: they show at 71% to 141% of their size. */
 export function listTiles(camera: Camera, size: Size): Tile[] {
-  const z = Math.floor(camera.zoom + ZOOM_ROUNDING_OFFSET);
+  const z = Math.round(camera.zoom);
   const tileCount = 2 ** z;
 
   function listIndexes(center: number, lengthDp: number): number[] {

@@ -72,7 +72,7 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
       }
     >
       <ScrollContent isForm>
-        <Column gap="sm" style={styles.heading}>
+        <Column gap="md" style={styles.heading}>
           <IconTile icon="message-lock-outline" size={96} />
           <Text role="heading" variant="title" isCentered>
             {t('auth:code.title')}

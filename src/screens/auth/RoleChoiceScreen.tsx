@@ -90,15 +90,23 @@ function RoleCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <Card
       onPress={onPress}
-      style={[styles.card, isPrimary && styles.primaryCard]}
+      style={[
+        styles.card,
+        isSmallScreen && styles.compactCard,
+        isPrimary && styles.primaryCard,
+      ]}
     >
       <IconTile icon={roleIcons[accountRole]} size={48} isRound />
       <Row>
         <Column isFlexible>
-          <Text variant="title" color={isPrimary ? 'onPrimary' : 'text'}>
+          <Text
+            variant={isSmallScreen ? 'section' : 'title'}
+            color={isPrimary ? 'onPrimary' : 'text'}
+          >
             {t(`auth:role.${accountRole}.title`)}
           </Text>
           <Text color={isPrimary ? 'onPrimary' : 'textSecondary'}>
@@ -118,6 +126,7 @@ function RoleCard({
 const useStyles = createStylesHook(({ colors }) => ({
   content: { justifyContent: 'center' },
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
+  compactCard: { gap: spacing.sm, padding: spacing.lg },
   primaryCard: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,

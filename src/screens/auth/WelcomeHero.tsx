@@ -43,7 +43,9 @@ const EXAMPLE_JOBS = [
 ] as const;
 
 const ILLUSTRATION_HEIGHT_PER_JOB_PAIR = 125;
-const HOME_SIZE = 72;
+const MIN_HOME_SIZE = 44;
+const MAX_HOME_SIZE = 72;
+const HOME_ICON_RATIO = 0.55;
 
 export function WelcomeHero() {
   const { t } = useTranslation();
@@ -52,6 +54,7 @@ export function WelcomeHero() {
   const [illustrationHeight, setIllustrationHeight] = useState(0);
   const visibleJobCount =
     2 * Math.floor(illustrationHeight / ILLUSTRATION_HEIGHT_PER_JOB_PAIR);
+  const homeSize = Math.min(illustrationHeight - spacing.lg, MAX_HOME_SIZE);
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
       <Row isSpread style={styles.topRow}>
@@ -66,9 +69,13 @@ export function WelcomeHero() {
         }
       >
         <Rings />
-        {illustrationHeight >= HOME_SIZE + spacing.lg && (
-          <View style={styles.home}>
-            <Icon name="home-heart" size={40} color="primary" />
+        {homeSize >= MIN_HOME_SIZE && (
+          <View style={[styles.home, { width: homeSize, height: homeSize }]}>
+            <Icon
+              name="home-heart"
+              size={Math.round(homeSize * HOME_ICON_RATIO)}
+              color="primary"
+            />
           </View>
         )}
         {EXAMPLE_JOBS.slice(0, visibleJobCount).map(job => (
@@ -142,8 +149,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   home: {
     position: 'absolute',
-    width: HOME_SIZE,
-    height: HOME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

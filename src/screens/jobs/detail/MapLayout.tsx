@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   interpolate,
+  type SharedValue,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -23,7 +24,9 @@ import { ShareJobButton } from './ShareJobButton';
 const MAP_HEIGHT = 200;
 
 /** The scroll offsets between which the toolbar turns opaque. */
-const FADE_OFFSETS = [60, 130];
+const FILL_FADE_OFFSETS = [60, 130];
+/** The title appears after the fill, so that it never overlaps the labels of the map. */
+const TITLE_FADE_OFFSETS = [130, 170];
 
 interface MapLayoutProps {
   detail: JobDetail;
@@ -50,21 +53,20 @@ export function MapLayout({
   const trackScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),
   );
-  const fadeIn = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
+  const fillFadeIn = useFadeIn(scrollOffset, FILL_FADE_OFFSETS);
+  const titleFadeIn = useFadeIn(scrollOffset, TITLE_FADE_OFFSETS);
 
   return (
     <>
       <Row style={[styles.toolbar, { paddingTop: topInset + spacing.sm }]}>
-        <Animated.View style={[styles.toolbarFill, fadeIn]} />
+        <Animated.View style={[styles.toolbarFill, fillFadeIn]} />
         <IconButton
           isRaised
           icon="chevron-left"
           label={t('common:action.back')}
           onPress={navigation.goBack}
         />
-        <Animated.View aria-hidden style={[styles.title, fadeIn]}>
+        <Animated.View aria-hidden style={[styles.title, titleFadeIn]}>
           <Text variant="label" numberOfLines={2}>
             {job.title}
           </Text>
@@ -94,6 +96,12 @@ export function MapLayout({
       </Animated.ScrollView>
     </>
   );
+}
+
+function useFadeIn(scrollOffset: SharedValue<number>, fadeOffsets: number[]) {
+  return useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), fadeOffsets, [0, 1], 'clamp'),
+  }));
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

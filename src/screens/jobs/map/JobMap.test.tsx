@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   buildJobCard,
@@ -53,6 +54,8 @@ async function renderJobMap(routes = {}) {
   };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('shows the salary of a lone job and the size of a cluster', async () => {
   await renderJobMap();
 
@@ -77,6 +80,18 @@ test('tapping a pin shows its card', async () => {
   await pressControl('1 job, up to ₹21,000 a month');
 
   expect(await screen.findByText('Billing Executive')).toBeOnTheScreen();
+});
+
+test('the card leaves out the perks on a small screen', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 360, height: 640, scale: 2, fontScale: 1 });
+  await renderJobMap();
+
+  await pressControl(/^1 job/);
+
+  expect(await screen.findByText('1.2 km')).toBeOnTheScreen();
+  expect(screen.queryByText('Meals')).toBeNull();
 });
 
 test('tapping the map hides the card', async () => {

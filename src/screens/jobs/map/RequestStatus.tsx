@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { spacing, useTheme } from '../../../theme';
+import { sizes, spacing, useTheme } from '../../../theme';
 
 /** A small card over the map for a query that has no data: loading, offline, or failed with Retry. */
 export function RequestStatus({ query }: { query: UseQueryResult }) {
@@ -26,7 +26,7 @@ export function RequestStatus({ query }: { query: UseQueryResult }) {
     );
   }
   return (
-    <Card role="alert">
+    <Card role="alert" style={styles.alert}>
       <Row gap="md">
         <Icon
           name={isOffline ? 'cloud-off-outline' : 'alert-outline'}
@@ -49,5 +49,10 @@ export function RequestStatus({ query }: { query: UseQueryResult }) {
 
 const styles = StyleSheet.create({
   loading: { alignSelf: 'center', padding: spacing.md },
+  alert: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   message: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useJobDetail } from '../../../api/jobs';
 import { IconButton } from '../../../components/IconButton';
-import { spacing } from '../../../theme';
+import { spacing, useIsSmallScreen } from '../../../theme';
 import { SeekerJobCard } from '../SeekerJobCard';
 import { RequestStatus } from './RequestStatus';
 
@@ -16,6 +16,7 @@ export function SelectedJob({
   onClose(): void;
 }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const detail = useJobDetail(jobId);
   return (
     <>
@@ -28,7 +29,7 @@ export function SelectedJob({
         />
       </View>
       {detail.data ? (
-        <SeekerJobCard job={detail.data.card} />
+        <SeekerJobCard job={detail.data.card} isCompact={isSmallScreen} />
       ) : (
         <RequestStatus query={detail} />
       )}
