@@ -10,17 +10,10 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { CardListSkeleton } from '../../components/Skeleton';
 import { WriteButton } from '../../components/WriteButton';
 import { useToast } from '../../context/ToastContext';
 import { formatRupees } from '../../utils/format';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock width="35%" />
-    <SkeletonBlock height={260} />
-  </Skeleton>
-);
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -44,7 +37,7 @@ export function DeleteAccountScreen() {
         )
       }
     >
-      <QueryView query={preview} skeleton={skeleton}>
+      <QueryView query={preview} skeleton={<CardListSkeleton lineCount={0} />}>
         {data => (
           <ScrollContent>
             <MoneyWarning preview={data} />

@@ -31,13 +31,6 @@ const statusIcons: Record<PayoutStatus, IconName> = {
   failed: 'alert-outline',
 };
 
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={320} />
-    <SkeletonBlock height={72} />
-  </Skeleton>
-);
-
 export function PayoutDetailScreen({ route }: RootScreenProps<'PayoutDetail'>) {
   const { t } = useTranslation();
   const { payoutId } = route.params;
@@ -49,7 +42,7 @@ export function PayoutDetailScreen({ route }: RootScreenProps<'PayoutDetail'>) {
       header={<ScreenHeader title={t('wallet:payout.title')} />}
       query={query}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<PayoutSkeleton />}>
         {payout => (
           <ScrollContent refreshControl={refreshControl}>
             <ProgressCard payout={payout} />
@@ -70,6 +63,25 @@ export function PayoutDetailScreen({ route }: RootScreenProps<'PayoutDetail'>) {
         onClose={() => setIsReporting(false)}
       />
     </Screen>
+  );
+}
+
+function PayoutSkeleton() {
+  return (
+    <Skeleton>
+      <Card>
+        <Column gap="md" style={styles.summary}>
+          <SkeletonBlock width={60} height={60} />
+          <SkeletonBlock width="30%" height={28} />
+          <SkeletonBlock width="70%" />
+        </Column>
+        <SkeletonBlock height={112} />
+      </Card>
+      <Card>
+        <SkeletonBlock width="30%" />
+        <SkeletonBlock width="50%" height={12} />
+      </Card>
+    </Skeleton>
   );
 }
 
