@@ -8,7 +8,7 @@ import { Wordmark } from './Wordmark';
 const JOB_WORDS = [
   { word: 'नौकरी', left: '12%', top: '16%' },
   { word: 'ಕೆಲಸ', left: '66%', top: '22%' },
-  { word: 'வேலை', left: '8%', top: '66%' },
+  { word: 'નોકરી', left: '8%', top: '66%' },
   { word: 'কাজ', left: '72%', top: '70%' },
   { word: 'ఉద్యోగం', left: '38%', top: '84%' },
 ] as const;
