@@ -15,6 +15,12 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
+      files: ['src/**/*.test.*'],
+      rules: {
+        'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
+      },
+    },
+    {
       files: ['src/**', 'index.js'],
       excludedFiles: ['*.test.*'],
       rules: {

@@ -1,10 +1,12 @@
-import { createFakePushChannel } from '../dev/fakePushChannel';
+import { createFakePushChannel, createTestEvent } from '../dev/fakePushChannel';
 import { TileMapView } from '../src/components/map/TileMapView';
 import type {
   KeyValueStorage,
   Services,
   TokenStore,
 } from '../src/services/types';
+
+export { createFakePushChannel, createTestEvent };
 
 export function createMemoryStorage(
   storedItems: Record<string, string> = {},

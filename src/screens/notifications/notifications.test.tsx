@@ -1,11 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createFakePushChannel } from '../../../dev/fakePushChannel';
 import {
   buildNotification,
   buildNotificationPage,
 } from '../../../test/builders/notifications';
 import { refuse } from '../../../test/fakeApi';
+import { createFakePushChannel } from '../../../test/fakeServices';
 import { renderScreen } from '../../../test/render';
 import { useLiveEvents } from '../../api/liveEvents';
 import { getDestination } from './destination';

@@ -1,10 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
-  createFakePushChannel,
-  createTestEvent,
-} from '../../../../dev/fakePushChannel';
-import {
   buildCompany,
   buildCompanyJob,
   buildStageCounts,
@@ -13,6 +9,10 @@ import { buildPage } from '../../../../test/builders/jobs';
 import { pressControl } from '../../../../test/controls';
 import { renderEmployerApp } from '../../../../test/employer';
 import { listBodies } from '../../../../test/fakeApi';
+import {
+  createFakePushChannel,
+  createTestEvent,
+} from '../../../../test/fakeServices';
 
 const jobWithApplicants = buildCompanyJob({
   stage_counts: buildStageCounts({
