@@ -67,7 +67,8 @@ export class App {
     const pattern = this.translate(key)
       .split(/\{\{\w+\}\}/)
       .map(part => part.replace(/[.*+?^$()[\]|\\]/g, '\\$&'))
-      .join('.+');
+      .join('.+')
+      .replace(/\s/g, '\\s');
     return new RegExp(`^${pattern}(\\s|$)`);
   }
 

@@ -14,7 +14,7 @@ test('the radius slider passes its name and value as native props', async () => 
   const slider = await screen.findByLabelText('Distance');
 
   expect(slider).toHaveProp('accessibilityLabel', 'Distance');
-  expect(slider).toHaveProp('accessibilityValue', { text: '7 km' });
+  expect(slider).toHaveProp('accessibilityValue', { text: '7\u00a0km' });
 });
 
 test('a live Text passes its live region as a native prop', async () => {

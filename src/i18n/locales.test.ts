@@ -16,3 +16,10 @@ test.each(['hi', 'mr', 'kn'])(
     );
   },
 );
+
+test.each(['en', 'hi', 'mr', 'kn'])(
+  '%s joins every distance to its unit with a no-break space',
+  language => {
+    expect(JSON.stringify(resources[language])).not.toMatch(/}} (km|किमी|ಕಿಮೀ)/);
+  },
+);

@@ -3,12 +3,14 @@ import { formatDayAndTime, formatTimeAgo, isTodayInIst } from './dates';
 
 test('shows a late UTC evening as the next IST day', () => {
   expect(formatDayAndTime(i18n.t, '2027-01-11T18:45:00Z')).toBe(
-    'Tue 12 Jan, 12:15 am',
+    'Tue\u00a012\u00a0Jan, 12:15\u00a0am',
   );
 });
 
 test('counts whole days for an old time', () => {
-  expect(formatTimeAgo(i18n.t, Date.now() - 50 * 3_600_000)).toBe('2 days ago');
+  expect(formatTimeAgo(i18n.t, Date.now() - 50 * 3_600_000)).toBe(
+    '2\u00a0days ago',
+  );
 });
 
 test.each([

@@ -5,6 +5,8 @@ import { minutesToHours } from 'date-fns/minutesToHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { TFunction } from 'i18next';
 
+import { NO_BREAK_SPACE } from './format';
+
 const IST_OFFSET_MINUTES = 330;
 
 /** Formats how long ago time was: "12 min ago", "2 days ago". */
@@ -45,7 +47,7 @@ export function isTodayInIst(time: string | number): boolean {
 /** Formats the IST day: "12 Jan". */
 export function formatDay(t: TFunction, time: string | number): string {
   const ist = shiftToIst(time);
-  return `${ist.getUTCDate()} ${t('common:time.months').split(',')[ist.getUTCMonth()]}`;
+  return `${ist.getUTCDate()}${NO_BREAK_SPACE}${t('common:time.months').split(',')[ist.getUTCMonth()]}`;
 }
 
 /** Formats the IST weekday: "Tue". */
@@ -57,10 +59,10 @@ export function formatWeekday(t: TFunction, time: string | number): string {
 export function formatTimeOfDay(time: string | number): string {
   const ist = shiftToIst(time);
   const minutes = String(ist.getUTCMinutes()).padStart(2, '0');
-  return `${ist.getUTCHours() % 12 || 12}:${minutes} ${ist.getUTCHours() < 12 ? 'am' : 'pm'}`;
+  return `${ist.getUTCHours() % 12 || 12}:${minutes}${NO_BREAK_SPACE}${ist.getUTCHours() < 12 ? 'am' : 'pm'}`;
 }
 
 /** Formats the IST day and time: "Tue 12 Jan, 11:00 am". */
 export function formatDayAndTime(t: TFunction, time: string | number): string {
-  return `${formatWeekday(t, time)} ${formatDay(t, time)}, ${formatTimeOfDay(time)}`;
+  return `${formatWeekday(t, time)}${NO_BREAK_SPACE}${formatDay(t, time)}, ${formatTimeOfDay(time)}`;
 }

@@ -22,7 +22,7 @@ test('every offered day ends at 7:30 pm IST', () => {
         formatTimeOfDay(listInterviewTimes(day, now).at(-1)),
       );
 
-      expect(new Set(lastTimes)).toEqual(new Set(['7:30 pm']));
+      expect(new Set(lastTimes)).toEqual(new Set(['7:30\u00a0pm']));
     }),
     { seed: 1 },
   );
