@@ -72,11 +72,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingLeft: 10,
-    paddingRight: 6,
+    paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },
-  // A final Kannada conjunct overhangs its letter, and would be clipped without the padding.
-  label: { flexShrink: 1, paddingRight: spacing.xs },
+  label: { flexShrink: 1 },
 }));

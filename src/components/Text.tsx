@@ -6,10 +6,12 @@ import {
 
 import {
   type ColorName,
+  isBoldVariant,
   type TextVariant,
   typography,
   useTheme,
 } from '../theme';
+import { containsKannada, emboldenKannada } from './kannadaText';
 
 export const MAX_FONT_SCALE = 1.5;
 /** For tabs, whose labels share one line. */
@@ -26,11 +28,13 @@ export function Text({
   color = 'text',
   isCentered,
   style,
+  children,
   'aria-live': liveRegion,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
   const textAlign = isCentered ? 'center' : undefined;
+  const hasKannada = containsKannada(children);
   return (
     <NativeText
       // Unlike View, React Native's Text does not translate aria-live.
@@ -39,15 +43,24 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color], textAlign },
-        !!props.numberOfLines && styles.truncated,
+        hasKannada && !!props.numberOfLines && styles.truncatedKannada,
         style,
       ]}
       {...props}
-    />
+    >
+      {hasKannada && isBoldVariant(variant)
+        ? emboldenKannada(children)
+        : children}
+    </NativeText>
   );
 }
 
 const styles = StyleSheet.create({
-  // Truncated text is clipped to its box, and Kannada conjuncts reach below the line.
-  truncated: { paddingBottom: 2, marginBottom: -2 },
+  // Truncated text is clipped to its box, and Kannada conjuncts reach below the line and past the last letter.
+  truncatedKannada: {
+    paddingBottom: 2,
+    marginBottom: -2,
+    paddingRight: 4,
+    marginRight: -4,
+  },
 });

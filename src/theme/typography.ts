@@ -1,4 +1,4 @@
-/** Android selects a weight by font family, so no style sets fontWeight. */
+/** Android selects a weight by font family, so no Poppins style sets fontWeight. */
 export const fonts = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
@@ -21,3 +21,8 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+export function isBoldVariant(variant: TextVariant): boolean {
+  const { fontFamily } = typography[variant];
+  return fontFamily === fonts.semiBold || fontFamily === fonts.bold;
+}
