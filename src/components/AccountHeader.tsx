@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radius, spacing } from '../theme';
 import { CornerCircle } from './CornerCircle';
 import { IconButton } from './IconButton';
+import { NameHeading } from './NameHeading';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -23,20 +24,13 @@ export function AccountHeader({ avatar, title, subtitle }: AccountHeaderProps) {
   const navigation = useNavigation();
   return (
     <Row
-      gap="lg"
+      gap="md"
       style={[styles.header, { paddingTop: insets.top + spacing.lg }]}
     >
       <CornerCircle />
       {avatar}
       <Column isFlexible>
-        <Text
-          role="heading"
-          variant="section"
-          color="onPrimary"
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
+        <NameHeading name={title} color="onPrimary" />
         <Text variant="meta" color="onPrimary" numberOfLines={2}>
           {subtitle}
         </Text>

@@ -6,12 +6,14 @@ import { Text } from './Text';
 
 interface BadgeProps {
   label: string;
+  /** Stays whole when the label is truncated, such as "+3". */
+  suffix?: string;
   tone?: Tone;
   icon?: IconName;
 }
 
 /** A small read-only label. */
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, suffix, tone = 'neutral', icon }: BadgeProps) {
   const { fill, text } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
@@ -23,6 +25,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       >
         {label}
       </Text>
+      {suffix ? (
+        <Text variant="metaMedium" style={{ color: text }}>
+          {suffix}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -32,12 +39,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
+    maxWidth: '100%',
     gap: spacing.xs,
-    paddingLeft: 10,
-    paddingRight: 6,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
-  // A final Kannada conjunct overhangs its letter, and would be clipped without the padding.
-  label: { flexShrink: 1, paddingRight: spacing.xs },
+  label: { flexShrink: 1 },
 });

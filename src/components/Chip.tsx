@@ -33,7 +33,12 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="bodyMedium" color={color} style={styles.label}>
+      <Text
+        variant="bodyMedium"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -43,6 +48,7 @@ export function Chip({
 const useStyles = createStylesHook(({ colors }) => ({
   chip: {
     minHeight: sizes.touchTarget,
+    flexShrink: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

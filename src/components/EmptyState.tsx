@@ -93,7 +93,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {children ? <Column gap="xs">{children}</Column> : null}
+      {children ? (
+        <Column gap="xs" style={isSmallScreen && styles.compactAction}>
+          {children}
+        </Column>
+      ) : null}
     </View>
   );
 }
@@ -106,6 +110,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.lg,
   },
   compact: { gap: spacing.md, paddingVertical: 0 },
+  compactAction: { marginTop: spacing.sm },
   illustration: {
     alignSelf: 'center',
     alignItems: 'center',

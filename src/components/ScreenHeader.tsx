@@ -37,12 +37,7 @@ export function ScreenHeader({
       />
       <View style={styles.title}>
         {title ? (
-          <Text
-            role="heading"
-            variant="cardTitle"
-            isCentered
-            numberOfLines={subtitle ? 1 : 2}
-          >
+          <Text role="heading" variant="cardTitle" isCentered numberOfLines={2}>
             {title}
           </Text>
         ) : null}

@@ -11,15 +11,20 @@ import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
 import { Touchable } from '../../components/Touchable';
 import { useToast } from '../../context/ToastContext';
 import type { ImageFile } from '../../services/types';
-import { createStylesHook, radius, shadows, useTheme } from '../../theme';
-
-const PHOTO_SIZE = 72;
+import {
+  createStylesHook,
+  radius,
+  shadows,
+  useIsSmallScreen,
+  useTheme,
+} from '../../theme';
 
 /** The seeker's avatar, as a button that changes or removes the photo. */
 export function ProfilePhoto({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isSmallScreen = useIsSmallScreen();
   const toast = useToast();
   const isOnline = useIsOnline();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -58,7 +63,7 @@ export function ProfilePhoto({ profile }: { profile: Profile }) {
         <Avatar
           name={profile.name}
           imagePath={profile.photo_url}
-          size={PHOTO_SIZE}
+          size={isSmallScreen ? 56 : 72}
         />
         <View style={styles.badge}>
           {setPhoto.isPending ? (
