@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { radius, spacing, useTheme } from '../theme';
+import { radius, sizes, spacing, useTheme } from '../theme';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
 
@@ -68,6 +68,22 @@ export function CardListSkeleton({ lineCount = 2 }: { lineCount?: number }) {
   );
 }
 
+/** The shape of a form: labels above fields. */
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      <Column gap="xl" style={styles.form}>
+        {[120, 160, 96].map(labelWidth => (
+          <Column key={labelWidth} gap="md">
+            <SkeletonBlock width={labelWidth} />
+            <SkeletonBlock height={sizes.field} />
+          </Column>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: {
     flex: 1,
@@ -75,4 +91,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  form: { padding: spacing.sm },
 });
