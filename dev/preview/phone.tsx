@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
+import { PhoneFormData } from './imageFiles';
 import { previewServices } from './previewServices';
 
 const PHONE_INSETS = { top: 40, bottom: 16, left: 0, right: 0 };
@@ -20,6 +21,8 @@ function PreviewRoot() {
     </SafeAreaFrameContext>
   );
 }
+
+window.FormData = PhoneFormData;
 
 AppRegistry.registerComponent('Aaspaas', () => PreviewRoot);
 AppRegistry.runApplication('Aaspaas', {

@@ -1,10 +1,6 @@
 import { version } from '../../package.json';
 import { TileMapView } from '../../src/components/map/TileMapView';
-import type {
-  ImageResult,
-  PermissionName,
-  Services,
-} from '../../src/services/types';
+import type { PermissionName, Services } from '../../src/services/types';
 import { createWebSocketPushChannel } from '../../src/services/webSocketPushChannel';
 import { createFakePushChannel, createTestEvent } from '../fakePushChannel';
 import {
@@ -13,23 +9,10 @@ import {
   readDeviceState,
   TOKEN_KEY,
 } from './deviceState';
+import { pickImageFile } from './imageFiles';
 
 async function getPermissionStatus(name: PermissionName) {
   return name === 'location' ? readDeviceState().locationPermission : 'granted';
-}
-
-function pickImageFile(): Promise<ImageResult> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-    });
-    input.addEventListener('change', () =>
-      resolve({ outcome: 'picked', file: input.files![0] }),
-    );
-    input.addEventListener('cancel', () => resolve({ outcome: 'cancelled' }));
-    input.click();
-  });
 }
 
 /** Records what a phone would hand to another app, for the dev panel and the tests. */

@@ -85,6 +85,6 @@ export async function readData<Data>(
 export function toImageUpload(file: ImageFile) {
   const form = new FormData();
   // The DOM typings, which the preview compiles this file with, do not know the phone's { uri, name, type } form.
-  form.append('image', file as Blob);
+  form.append('image', file as unknown as Blob);
   return { body: { image: '' }, bodySerializer: () => form };
 }

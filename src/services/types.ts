@@ -44,8 +44,12 @@ export interface Location {
   getPosition(): Promise<LocationResult>;
 }
 
-/** A value that FormData can send as a file. */
-export type ImageFile = { uri: string; name: string; type: string } | Blob;
+/** A value that React Native's FormData can send as a file. */
+export interface ImageFile {
+  uri: string;
+  name: string;
+  type: string;
+}
 
 export type ImageSource = 'camera' | 'gallery';
 
