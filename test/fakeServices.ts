@@ -24,6 +24,14 @@ export function createMemoryStorage(
   };
 }
 
+/** A storage that refuses every new item, as on a phone without free space. */
+export function createFullStorage(): KeyValueStorage {
+  return {
+    ...createMemoryStorage(),
+    setItem: () => Promise.reject(new Error('database or disk is full')),
+  };
+}
+
 export function createMemoryTokenStore(
   initialToken: string | null,
 ): TokenStore {

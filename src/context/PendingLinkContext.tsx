@@ -22,6 +22,9 @@ export function usePendingReferralCode(): string | undefined {
   return usePendingLink().link?.referralCode;
 }
 
+/** Without storage the link still works until the app closes, so the user is not told. */
+const ignoreStorageError = () => null;
+
 export function PendingLinkProvider({ children }: { children: ReactNode }) {
   const { links, storage } = useServices();
   const [link, setLink] = useState<DeepLink | null>(null);
@@ -31,13 +34,15 @@ export function PendingLinkProvider({ children }: { children: ReactNode }) {
       const parsedLink = url && parseDeepLink(url);
       if (parsedLink) {
         setLink(parsedLink);
-        storage.setItem(STORAGE_KEY, url);
+        storage.setItem(STORAGE_KEY, url).catch(ignoreStorageError);
       }
     }
     links
       .getInitialUrl()
       .then(async url =>
-        acceptUrl(url ?? (await storage.getItem(STORAGE_KEY))),
+        acceptUrl(
+          url ?? (await storage.getItem(STORAGE_KEY).catch(ignoreStorageError)),
+        ),
       );
     return links.subscribe(acceptUrl);
   }, [links, storage]);
@@ -47,7 +52,7 @@ export function PendingLinkProvider({ children }: { children: ReactNode }) {
       link,
       clearLink() {
         setLink(null);
-        storage.removeItem(STORAGE_KEY);
+        storage.removeItem(STORAGE_KEY).catch(ignoreStorageError);
       },
     }),
     [link, storage],

@@ -9,12 +9,12 @@ import { useServices } from './ServicesContext';
 
 export type Appearance = ColorScheme | 'system';
 
-/** Choices that belong to the phone, and so outlive a session. */
+/** Choices that belong to the phone, and so outlive a session. A setter applies its value at once, and rejects if it cannot store it. */
 interface Preferences {
   language: Language;
   appearance: Appearance;
-  setLanguage(language: Language): void;
-  setAppearance(appearance: Appearance): void;
+  setLanguage(language: Language): Promise<void>;
+  setAppearance(appearance: Appearance): Promise<void>;
 }
 
 const [PreferencesContext, usePreferences] =
@@ -60,11 +60,11 @@ export function PreferencesProvider({
         setLanguage(language) {
           i18n.changeLanguage(language);
           setStored({ ...stored, language });
-          storage.setItem('language', language);
+          return storage.setItem('language', language);
         },
         setAppearance(appearance) {
           setStored({ ...stored, appearance });
-          storage.setItem('appearance', appearance);
+          return storage.setItem('appearance', appearance);
         },
       },
     [stored, storage],

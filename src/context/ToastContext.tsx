@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage } from '../api/errors';
 import { Toast, type ToastProps } from '../components/Toast';
+import { i18n } from '../i18n';
 import { createRequiredContext } from '../utils/createRequiredContext';
 
 const DURATION_MS = { success: 2500, info: 4000, error: 5000 };
@@ -12,6 +13,8 @@ interface Toasts {
   showInfo(message: string): void;
   /** Takes a failed request, or a message. */
   showError(error: unknown): void;
+  /** Says that a write to the phone's storage failed. */
+  showStorageError(): void;
 }
 
 const [ToastContext, useToast] = createRequiredContext<Toasts>('ToastContext');
@@ -42,6 +45,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           kind: 'error',
           message: typeof error === 'string' ? error : getErrorMessage(error),
         }),
+      showStorageError: () =>
+        setToast({ kind: 'error', message: i18n.t('common:error.storage') }),
     }),
     [],
   );

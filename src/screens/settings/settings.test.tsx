@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../test/builders/account';
 import { buildSettings } from '../../../test/builders/notifications';
 import { refuse } from '../../../test/fakeApi';
+import { createFullStorage } from '../../../test/fakeServices';
 import { renderScreen } from '../../../test/render';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -35,6 +36,23 @@ test('a switch returns to its saved value when the change fails', async () => {
     expect(screen.getByRole('switch', { name: /Invites/ })).toBeChecked(),
   );
 });
+
+test.each([
+  [/Language/, 'English'],
+  [/Appearance/, 'Dark'],
+])(
+  'a choice of %s that cannot be stored shows an error',
+  async (row, option) => {
+    renderSettings({}, { storage: createFullStorage() });
+
+    await userEvent.press(await screen.findByRole('button', { name: row }));
+    await userEvent.press(await screen.findByRole('radio', { name: option }));
+
+    expect(
+      await screen.findByText(/Could not save on this phone/),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('an employer has only the switch for applicants', async () => {
   renderSettings({ 'GET /account': buildUser({ role: 'employer' }) });
