@@ -9,9 +9,11 @@ import { Column, Row } from './Stack';
 export function SkeletonBlock({
   width = '100%',
   height = 14,
+  isRound,
 }: {
   width?: DimensionValue;
   height?: number;
+  isRound?: boolean;
 }) {
   const { colors } = useTheme();
   return (
@@ -19,7 +21,7 @@ export function SkeletonBlock({
       style={{
         width,
         height,
-        borderRadius: radius.control,
+        borderRadius: isRound ? radius.pill : radius.control,
         backgroundColor: colors.divider,
       }}
     />

@@ -86,7 +86,10 @@ function NotificationSwitch({
   };
   const value = update.isPending ? update.variables[field] : savedValue;
   return value === undefined ? (
-    <ListRow {...row} accessory={<SkeletonBlock width={48} height={28} />} />
+    <ListRow
+      {...row}
+      accessory={<SkeletonBlock width={48} height={28} isRound />}
+    />
   ) : (
     <SwitchRow
       {...row}
