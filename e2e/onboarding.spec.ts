@@ -84,6 +84,22 @@ test('address search completes setup when the location permission is denied', as
   );
 });
 
+test('the pin comes into view on a small phone once a place is chosen', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.launch(await backend.signUp('seeker'));
+  await completeWorkStep(phone);
+
+  await searchForKothrud(phone);
+
+  await expect(page.getByRole('img', { name: /pin/i })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('address search takes over when the GPS fix times out', async ({
   phone,
   page,

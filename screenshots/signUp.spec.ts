@@ -27,13 +27,19 @@ test('seeker onboarding', async ({ app, phone, backend }) => {
   await app.captureScrolling('work');
   await app.tap('common:action.continue');
   await app.capture('work refused');
+  await app.tap('common:action.signOut');
+  await app.captureModal('sign out');
   await app.fill('profile:name.label', 'Priya Kale');
   await app.fill('profile:skills.label', 'Tally');
+  await app.capture('skill search');
   await phone.tap(/Tally|टैली|टॅली|ಟ್ಯಾಲಿ/, 'checkbox');
   await phone.tap('₹18,000', 'radio');
   await app.tap('common:action.continue');
 
   await app.capture('home');
+  await phone.setDeviceState({ locationPermission: 'blocked' });
+  await app.tap('pickers:location.useGps');
+  await app.capture('location blocked');
   await app.fill('pickers:location.searchLabel', 'Kothrud');
   await app.capture('home search');
   await app.tapItem('Kothrud');

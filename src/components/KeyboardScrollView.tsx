@@ -1,4 +1,10 @@
-import { createContext, type RefObject, useContext, useRef } from 'react';
+import {
+  createContext,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {
   Keyboard,
   type LayoutChangeEvent,
@@ -33,20 +39,40 @@ export function useFocusTracking() {
   };
 }
 
+export interface KeyboardScrollViewProps extends Omit<
+  ScrollViewProps,
+  'onLayout' | 'onScroll'
+> {
+  /** Each new value scrolls to the end of the content. */
+  scrollToEndKey?: string;
+}
+
 /**
  * A ScrollView that scrolls to the focused field. KeyboardAvoidingView only shrinks it, after which iOS does not
  * scroll at all, and Android only as far as the bottom edge of the input.
  */
 export function KeyboardScrollView({
+  scrollToEndKey,
   contentContainerStyle,
   children,
   ...props
-}: Omit<ScrollViewProps, 'onLayout' | 'onScroll'>) {
+}: KeyboardScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   // It holds the ref and not the view, because an input with autoFocus can take the focus before its ref is set.
   const focusedField = useRef<FieldRef>(null);
   const viewport = useRef({ offset: 0, height: Infinity }).current;
+
+  useEffect(() => {
+    if (scrollToEndKey === undefined) {
+      return;
+    }
+    // The native views have the size of the new content only in the next frame.
+    const frame = requestAnimationFrame(() =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [scrollToEndKey]);
 
   function scrollToField() {
     if (!content.current) {

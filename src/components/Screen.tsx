@@ -1,17 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  type ScrollViewProps,
-  StatusBar,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, spacing, useTheme } from '../theme';
 import { type BannerQuery, ConnectionBanner } from './ConnectionBanner';
-import { KeyboardScrollView } from './KeyboardScrollView';
+import {
+  KeyboardScrollView,
+  type KeyboardScrollViewProps,
+} from './KeyboardScrollView';
 
 interface ScreenProps {
   /** Pads itself for the status bar, as ScreenHeader does. */
@@ -92,7 +90,7 @@ export function ScrollContent({
   isForm,
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { isForm?: boolean }) {
+}: KeyboardScrollViewProps & { isForm?: boolean }) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   return (

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -24,10 +24,14 @@ export function SeekerOnboardingScreen() {
   const isSmallScreen = useIsSmallScreen();
   const { form, step, isLoading, submitStep, goBack, skipHome } =
     useOnboarding();
+  const home = useWatch({ control: form.control, name: 'home' });
   if (isLoading) {
     return <Screen>{null}</Screen>;
   }
   const StepComponent = stepComponents[step];
+  // The map ends the home step, and is below the fold on a small phone.
+  const pinKey =
+    step === 'home' && home ? `${home.lat},${home.lng}` : undefined;
   return (
     <FormProvider {...form}>
       <Screen
@@ -40,7 +44,7 @@ export function SeekerOnboardingScreen() {
           />
         }
       >
-        <ScrollContent key={step} isForm>
+        <ScrollContent key={step} isForm scrollToEndKey={pinKey}>
           <Column>
             <Text role="heading" variant={isSmallScreen ? 'section' : 'title'}>
               {t(`onboarding:${step}.title`)}
