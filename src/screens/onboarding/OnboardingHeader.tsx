@@ -57,7 +57,7 @@ export function OnboardingHeader({ step, onBack }: OnboardingHeaderProps) {
       <ConfirmDialog
         isVisible={isConfirming}
         icon="logout"
-        title={t('onboarding:signOut.title')}
+        title={t('settings:signOut.title')}
         message={t('onboarding:signOut.body')}
         confirmLabel={t('common:action.signOut')}
         isDestructive

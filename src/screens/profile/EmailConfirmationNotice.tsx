@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useResendEmailConfirmation } from '../../api/settings';
 import { Notice } from '../../components/Notice';
 import { WriteButton } from '../../components/WriteButton';
-import { useToast } from '../../context/ToastContext';
+import { useConfirmationLink } from './useConfirmationLink';
 
 export function EmailConfirmationNotice({ email }: { email: string }) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const resend = useResendEmailConfirmation();
+  const { isSending, resendLink } = useConfirmationLink();
   return (
     <Notice
       icon="email-alert-outline"
@@ -18,13 +16,8 @@ export function EmailConfirmationNotice({ email }: { email: string }) {
       <WriteButton
         variant="secondary"
         label={t('profile:email.resend')}
-        isBusy={resend.isPending}
-        onPress={() =>
-          resend.mutate(undefined, {
-            onSuccess: () => toast.showSuccess(t('profile:email.resent')),
-            onError: toast.showError,
-          })
-        }
+        isBusy={isSending}
+        onPress={resendLink}
       />
     </Notice>
   );

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount, useSignOut } from '../../api/account';
 import { useIsOnline } from '../../api/connection';
-import { useResendEmailConfirmation } from '../../api/settings';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow, ListSection } from '../../components/ListRow';
-import { useToast } from '../../context/ToastContext';
 import { formatPhone } from '../../utils/format';
+import { useConfirmationLink } from '../profile/useConfirmationLink';
 
 export function AccountSection() {
   const { t } = useTranslation();
@@ -50,22 +49,16 @@ export function AccountSection() {
 
 function UnconfirmedEmailRow({ email }: { email: string }) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const resend = useResendEmailConfirmation();
+  const { isSending, resendLink } = useConfirmationLink();
   const isOnline = useIsOnline();
   return (
     <ListRow
       icon="email-alert-outline"
       tone="warning"
-      title={t('settings:email.title')}
+      title={t('profile:email.confirmTitle')}
       hint={t('settings:email.hint', { email })}
-      disabled={resend.isPending || !isOnline}
-      onPress={() =>
-        resend.mutate(undefined, {
-          onSuccess: () => toast.showSuccess(t('settings:email.sent')),
-          onError: toast.showError,
-        })
-      }
+      disabled={isSending || !isOnline}
+      onPress={resendLink}
     />
   );
 }
