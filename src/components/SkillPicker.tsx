@@ -2,15 +2,12 @@ import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { getErrorMessage } from '../api/errors';
 import { limits } from '../api/limits';
-import { useSkillSuggestions } from '../api/skills';
-import { useDebouncedValue } from '../utils/useDebouncedValue';
+import { containsSkill } from '../utils/containsSkill';
 import { Chip } from './Chip';
 import type { FieldProps } from './Field';
-import { SkeletonBlock } from './Skeleton';
+import { SkillSuggestions } from './SkillSuggestions';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
 import { TextField } from './TextField';
 
 interface SkillPickerProps extends FieldProps {
@@ -18,10 +15,6 @@ interface SkillPickerProps extends FieldProps {
   value: string[];
   onChange(skills: string[]): void;
   ref?: Ref<TextInput>;
-}
-
-function containsSkill(skills: string[], name: string): boolean {
-  return skills.some(skill => skill.toLowerCase() === name.toLowerCase());
 }
 
 /** Picks skills from suggestions, by search, or as custom text. */
@@ -95,70 +88,6 @@ export function SkillPicker({
         onSelect={skill => addSkills([skill])}
         onAddTyped={addTypedSkills}
       />
-    </Column>
-  );
-}
-
-interface SkillSuggestionsProps {
-  searchText: string;
-  selectedSkills: string[];
-  onSelect(skill: string): void;
-  onAddTyped(): void;
-}
-
-function SkillSuggestions({
-  searchText,
-  selectedSkills,
-  onSelect,
-  onAddTyped,
-}: SkillSuggestionsProps) {
-  const { t } = useTranslation();
-  const debouncedText = useDebouncedValue(searchText);
-  const suggestions = useSkillSuggestions(
-    searchText && debouncedText,
-    selectedSkills,
-  );
-  // While the request is paused, the data is that of an earlier search.
-  const isOutdated =
-    suggestions.isPaused && suggestions.isPlaceholderData && searchText !== '';
-  const items = isOutdated ? [] : (suggestions.data?.items ?? []);
-  const labels = items
-    .map(skill => skill.label)
-    .filter(label => !containsSkill(selectedSkills, label));
-
-  return (
-    <Column gap="sm">
-      <Text variant="metaMedium" color="textSecondary">
-        {suggestions.error
-          ? getErrorMessage(suggestions.error)
-          : t(
-              suggestions.isPaused && labels.length === 0
-                ? 'pickers:skills.offline'
-                : 'pickers:skills.tapToAdd',
-            )}
-      </Text>
-      <Row isWrapping>
-        {suggestions.isLoading &&
-          [96, 128, 80, 120, 104].map(width => (
-            <SkeletonBlock key={width} width={width} height={44} />
-          ))}
-        {labels.map(label => (
-          <Chip
-            key={label}
-            label={label}
-            icon="plus"
-            onPress={() => onSelect(label)}
-          />
-        ))}
-        {searchText !== '' && !containsSkill(labels, searchText) && (
-          <Chip
-            role="button"
-            icon="pencil-plus-outline"
-            label={t('pickers:skills.addCustom', { skill: searchText })}
-            onPress={onAddTyped}
-          />
-        )}
-      </Row>
     </Column>
   );
 }

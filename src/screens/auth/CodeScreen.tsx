@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
-import { useRequestOtp, useVerifyOtp } from '../../api/account';
+import { useVerifyOtp } from '../../api/account';
 import { ApiError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { RequestError } from '../../components/ErrorMessage';
@@ -13,11 +13,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WriteButton } from '../../components/WriteButton';
-import { useToast } from '../../context/ToastContext';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatPhone } from '../../utils/format';
-import { useCountdown } from '../../utils/useCountdown';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { ResendButton } from './ResendButton';
 
 export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
   const { t } = useTranslation();
@@ -106,47 +105,6 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
         </Column>
       </ScrollContent>
     </Screen>
-  );
-}
-
-function ResendButton({
-  phone,
-  delaySeconds,
-  onResent,
-}: {
-  phone: string;
-  delaySeconds: number;
-  onResent(): void;
-}) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const requestOtp = useRequestOtp();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const seconds = useCountdown(sentAtMs + delaySeconds * 1000);
-
-  function resend() {
-    requestOtp.mutate(phone, {
-      onSuccess() {
-        setSentAtMs(Date.now());
-        toast.showSuccess(t('auth:code.resent'));
-        onResent();
-      },
-      onError: toast.showError,
-    });
-  }
-
-  return (
-    <Button
-      variant="text"
-      label={
-        seconds > 0
-          ? t('auth:code.resendIn', { seconds })
-          : t('auth:code.resend')
-      }
-      isDisabled={seconds > 0}
-      isBusy={requestOtp.isPending}
-      onPress={resend}
-    />
   );
 }
 

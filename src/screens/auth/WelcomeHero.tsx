@@ -5,14 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { LanguageSheet } from '../../components/LanguageSheet';
 import { Rings } from '../../components/Rings';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { usePreferences } from '../../context/PreferencesContext';
-import { languageNames } from '../../i18n';
-import { createStylesHook, radius, shadows, sizes, spacing } from '../../theme';
+import { createStylesHook, radius, shadows, spacing } from '../../theme';
+import { LanguageButton } from './LanguageButton';
 import { Wordmark } from './Wordmark';
 
 const EXAMPLE_JOBS = [
@@ -100,29 +97,6 @@ export function WelcomeHero() {
   );
 }
 
-function LanguageButton() {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { language } = usePreferences();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  return (
-    <>
-      <Touchable
-        aria-label={t('common:language')}
-        onPress={() => setIsSheetVisible(true)}
-        style={styles.language}
-      >
-        <Icon name="translate" size={18} />
-        <Text variant="bodyMedium">{languageNames[language]}</Text>
-      </Touchable>
-      <LanguageSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
-  );
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
   hero: {
     flexGrow: 1,
@@ -132,15 +106,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   topRow: { zIndex: 1, paddingHorizontal: spacing.xl },
-  language: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
-  },
   illustration: {
     flexGrow: 1,
     minHeight: spacing.xl,
