@@ -61,6 +61,5 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
     marginBottom: -2,
     paddingRight: 4,
-    marginRight: -4,
   },
 });
