@@ -1,6 +1,6 @@
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import type { MapHandle, MapViewProps } from '../../services/map';
@@ -12,10 +12,10 @@ interface AppMapProps extends Omit<MapViewProps, 'tileUrlTemplate' | 'ref'> {
   ref?: RefObject<MapHandle | null>;
   /** Must give the map a height. */
   style: StyleProp<ViewStyle>;
-  /** The height of whatever covers the bottom of the map. The credit stays above it. */
-  bottomInset?: number;
   /** Buttons above the zoom buttons of an interactive map. */
   controls?: ReactNode;
+  /** Hides all buttons, for an overlay that would cover some of them. */
+  areControlsHidden?: boolean;
   /** An overlay. */
   children?: ReactNode;
 }
@@ -24,8 +24,8 @@ interface AppMapProps extends Omit<MapViewProps, 'tileUrlTemplate' | 'ref'> {
 export function AppMap({
   ref,
   style,
-  bottomInset = 0,
   controls,
+  areControlsHidden,
   children,
   ...viewProps
 }: AppMapProps) {
@@ -42,13 +42,9 @@ export function AppMap({
         tileUrlTemplate={`${apiUrl}/tiles/${scheme}/{z}/{x}/{y}`}
         {...viewProps}
       />
-      <View
-        pointerEvents="box-none"
-        style={[styles.overlay, { bottom: bottomInset }]}
-      >
-        <MapCredit />
-      </View>
-      {viewProps.isInteractive && (
+      {/* Cards cover the bottom of an interactive map. */}
+      <MapCredit corner={viewProps.isInteractive ? 'topLeft' : 'bottomRight'} />
+      {viewProps.isInteractive && !areControlsHidden && (
         <View pointerEvents="box-none" style={styles.controls}>
           {controls}
           <IconButton
@@ -72,13 +68,6 @@ export function AppMap({
 
 const useStyles = createStylesHook(({ colors }) => ({
   map: { overflow: 'hidden', backgroundColor: colors.mapLand },
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
   controls: {
     position: 'absolute',
     top: spacing.md,

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** A short credit that opens to name every data source. */
-export function MapCredit() {
+export function MapCredit({ corner }: { corner: 'topLeft' | 'bottomRight' }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -14,7 +14,7 @@ export function MapCredit() {
     <Touchable
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
-      style={styles.target}
+      style={[styles.target, styles[corner]]}
     >
       <Text
         variant="meta"
@@ -28,7 +28,18 @@ export function MapCredit() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
+  // The maximum width keeps the full credit clear of the zoom buttons.
+  target: {
+    position: 'absolute',
+    maxWidth: '76%',
+    minHeight: sizes.touchTarget,
+  },
+  topLeft: { top: spacing.sm, left: spacing.sm },
+  bottomRight: {
+    right: spacing.sm,
+    bottom: spacing.xs,
+    justifyContent: 'flex-end',
+  },
   text: {
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { type MapSearch, useClusterJobs } from '../../../api/clusters';
 import type { JobCard, JobCluster } from '../../../api/schema';
@@ -8,10 +8,16 @@ import { IconButton } from '../../../components/IconButton';
 import { PagedList } from '../../../components/PagedList';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { createStylesHook, radius, shadows, spacing } from '../../../theme';
+import {
+  createStylesHook,
+  radius,
+  shadows,
+  spacing,
+  useIsSmallScreen,
+} from '../../../theme';
 import { SeekerJobCard } from '../SeekerJobCard';
 
-interface ClusterJobListProps {
+interface ClusterJobListProps extends Pick<ViewProps, 'onLayout'> {
   search: MapSearch;
   cluster: JobCluster;
   onClose(): void;
@@ -24,13 +30,15 @@ export function ClusterJobList({
   search,
   cluster,
   onClose,
+  onLayout,
 }: ClusterJobListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   const jobs = useClusterJobs(search, cluster.bounds);
   const count = jobs.data?.pages[0].total_count ?? cluster.job_count;
   return (
-    <View style={styles.panel}>
+    <View onLayout={onLayout} style={styles.panel}>
       <Row style={styles.header}>
         <Text role="heading" variant="cardTitle" style={styles.title}>
           {t('map:spot.title', { count })}
@@ -44,7 +52,9 @@ export function ClusterJobList({
       <PagedList
         query={jobs}
         getKey={getJobId}
-        renderItem={job => <SeekerJobCard job={job} />}
+        renderItem={job => (
+          <SeekerJobCard job={job} isCompact={isSmallScreen} />
+        )}
         empty={
           <EmptyState
             icon="briefcase-outline"
@@ -63,8 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    height: '100%',
-    maxHeight: 460,
+    height: '70%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,

@@ -125,6 +125,15 @@ test('jobs on one spot open as a list', async () => {
   ]);
 });
 
+test('the zoom buttons are hidden while a list is open', async () => {
+  await renderJobMap();
+
+  await pressControl(/^2 jobs/);
+
+  await screen.findByText('Waiter');
+  expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
+});
+
 test('a failure shows its message, and Retry loads the pins', async () => {
   const answer = jest
     .fn()

@@ -32,6 +32,8 @@ import { useClusterSelection } from './useClusterSelection';
 const LIST_ZOOM = MAX_FIT_ZOOM - 0.5;
 /** Leaves room for the pins at the edge of a cluster, and for the buttons. */
 const CLUSTER_SIDE_PADDING = 88;
+/** The distance between the centre of the selected pin and the list below it. */
+const PIN_CLEARANCE = 56;
 
 function getClusterId({ job_id, bounds }: JobCluster): string {
   return job_id ?? `${bounds.south},${bounds.west}`;
@@ -62,6 +64,13 @@ export function JobMap({
   const clusters = query.data?.items ?? [];
   const zoom = viewport?.zoom ?? MIN_ZOOM;
   const { selected, select, clearSelection } = useClusterSelection(search);
+  const isListOpen = selected !== undefined && !selected.job_id;
+
+  function revealSelection(coveredHeight: number) {
+    if (selected) {
+      map.current?.reveal(selected, coveredHeight);
+    }
+  }
 
   function openCluster(cluster: JobCluster) {
     if (cluster.job_id || cluster.is_single_spot || zoom >= LIST_ZOOM) {
@@ -114,7 +123,7 @@ export function JobMap({
       markers={[homeMarker, ...clusters.map(toMarker)]}
       onViewportChange={setViewport}
       onPress={clearSelection}
-      bottomInset={bottomClearance}
+      areControlsHidden={isListOpen}
       controls={
         <IconButton
           isRaised
@@ -129,10 +138,7 @@ export function JobMap({
         pointerEvents="box-none"
         onLayout={({ nativeEvent }) =>
           selected?.job_id &&
-          map.current?.reveal(
-            selected,
-            bottomClearance + nativeEvent.layout.height,
-          )
+          revealSelection(bottomClearance + nativeEvent.layout.height)
         }
         style={[styles.footer, { bottom: bottomClearance }]}
       >
@@ -141,10 +147,13 @@ export function JobMap({
         )}
         {!selected && !query.data && <RequestStatus query={query} />}
       </View>
-      {selected && !selected.job_id && (
+      {isListOpen && (
         <ClusterJobList
           search={search}
           cluster={selected}
+          onLayout={({ nativeEvent }) =>
+            revealSelection(nativeEvent.layout.height + PIN_CLEARANCE)
+          }
           onClose={clearSelection}
         />
       )}
