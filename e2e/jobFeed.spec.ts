@@ -129,14 +129,14 @@ test('a keyword narrows the feed and becomes a recent search', async ({
   await publishJob(recruiter, { title: 'Gardener' });
   await phone.launch(await createSeeker(backend, home));
 
-  await phone.tap('Search job, skill or company');
+  await phone.tap('Search job or company');
   await page.getByRole('textbox').fill('garden');
   await page.keyboard.press('Enter');
   await expect(locateCards(page)).toHaveText([/Gardener/]);
 
   await phone.tap('Clear search');
   await expect(locateCards(page)).toHaveCount(2);
-  await phone.tap('Search job, skill or company');
+  await phone.tap('Search job or company');
   await expect(page.getByRole('button', { name: /^garden$/ })).toBeVisible();
 });
 

@@ -14,7 +14,12 @@ import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing, useIsSmallScreen } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 
-export type FeedView = 'list' | 'map';
+const VIEWS = [
+  { value: 'list', icon: 'format-list-bulleted' },
+  { value: 'map', icon: 'map-outline' },
+] as const;
+
+export type FeedView = (typeof VIEWS)[number]['value'];
 
 const sortIcons: Record<JobSort, IconName> = {
   best: 'star-outline',
@@ -65,14 +70,12 @@ export function FeedToolbar({
         </Row>
       </Touchable>
       <SegmentedControl
-        options={[
-          {
-            value: 'list',
-            label: t('jobs:feed.list'),
-            icon: 'format-list-bulleted',
-          },
-          { value: 'map', label: t('jobs:feed.map'), icon: 'map-outline' },
-        ]}
+        options={VIEWS.map(({ value, icon }) => ({
+          value,
+          label: t(`jobs:feed.${value}`),
+          // Without icons, the count fits on one line in large text.
+          icon: isSmallScreen ? undefined : icon,
+        }))}
         value={view}
         onChange={onViewChange}
       />

@@ -26,7 +26,7 @@ function getLastFeedQuery(requests) {
 }
 
 async function searchKeyword(keyword) {
-  await pressControl('Search job, skill or company');
+  await pressControl('Search job or company');
   await fillField('Job, skill or company', keyword);
   await pressControl('Search');
 }
@@ -112,7 +112,7 @@ describe('keyword search', () => {
       await pressControl('Clear search');
     }
 
-    await pressControl('Search job, skill or company');
+    await pressControl('Search job or company');
 
     expect(screen.getAllByRole('button', { name: /tally/i })).toHaveLength(1);
   });
