@@ -69,9 +69,19 @@ function ApplicationSummary({ application }: { application: Application }) {
           <Text variant="cardTitle" numberOfLines={2}>
             {job.title}
           </Text>
-          <Text variant="meta" color="textSecondary" numberOfLines={2}>
-            {job.company_name} · {t('common:km', { distance })}
-          </Text>
+          <Row gap="xs">
+            <Text
+              variant="meta"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.company}
+            >
+              {job.company_name}
+            </Text>
+            <Text variant="meta" color="textSecondary">
+              · {t('common:km', { distance })}
+            </Text>
+          </Row>
         </Column>
       </Row>
       <Row isWrapping>
@@ -91,5 +101,6 @@ function ApplicationSummary({ application }: { application: Application }) {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
+  company: { flexShrink: 1 },
   age: { marginLeft: 'auto' },
 });

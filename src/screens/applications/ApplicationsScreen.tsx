@@ -80,6 +80,7 @@ export function ApplicationsScreen({
               </Text>
             ) : undefined
           }
+          skeleton={<CardListSkeleton lineCount={4} />}
           empty={<EmptySection section="invites" />}
         />
       )}
@@ -88,6 +89,7 @@ export function ApplicationsScreen({
           query={queries.saved}
           getKey={item => item.id}
           renderItem={item => <SeekerJobCard job={item} />}
+          skeleton={<CardListSkeleton lineCount={3} />}
           empty={<EmptySection section="saved" />}
         />
       )}

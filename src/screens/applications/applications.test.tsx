@@ -30,6 +30,14 @@ test('shows the stage of each application', async () => {
   expect(screen.getByText('Not selected')).toBeOnTheScreen();
 });
 
+test('shows the distance apart from the company name, which can be truncated', async () => {
+  renderSection('applied', {
+    'GET /applications': buildPage([buildApplication({ distance_km: 2.8 })]),
+  });
+
+  expect(await screen.findByText('· 2.8 km')).toBeOnTheScreen();
+});
+
 test('counts the items of each section', async () => {
   renderSection('applied', {
     'GET /invites': { ...buildPage([buildInvite()]), total_count: 21 },
