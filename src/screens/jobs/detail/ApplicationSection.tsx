@@ -7,7 +7,7 @@ import { SkeletonBlock } from '../../../components/Skeleton';
 import { StageTimeline } from '../../../components/StageTimeline';
 import { Text } from '../../../components/Text';
 import { CallRecruiterButton } from '../../applications/CallRecruiterButton';
-import { Section } from './sections';
+import { Section } from './Section';
 
 export function ApplicationSection({
   applicationId,

@@ -12,12 +12,14 @@ import { getHome } from '../getHome';
 import { ApplicationSection } from './ApplicationSection';
 import { ApplyBar } from './ApplyBar';
 import { CommuteSection } from './CommuteSection';
+import { CompanySection } from './CompanySection';
+import { DescriptionSection } from './DescriptionSection';
 import { JobDetailSkeleton } from './JobDetailSkeleton';
 import { JobSummary } from './JobSummary';
 import { MapLayout } from './MapLayout';
 import { MatchSection } from './MatchSection';
+import { PerksSection } from './PerksSection';
 import { SafetySection } from './SafetySection';
-import { CompanySection, DescriptionSection, PerksSection } from './sections';
 
 export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>) {
   const { t } = useTranslation();
