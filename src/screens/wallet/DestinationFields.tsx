@@ -15,13 +15,14 @@ import {
 import type { PayoutFormValues } from './usePayoutForm';
 
 // These inputs set no maxLength, because it would cut pasted text without a message.
-function createMaskedInput(mask: Mask) {
+function createMaskedInput(mask: Mask, inputProps: TextInputProps) {
   return function MaskedInput(
     props: TextInputProps & { ref?: Ref<TextInput> },
   ) {
     return (
       <MaskInput
         {...props}
+        {...inputProps}
         mask={mask}
         autoCorrect={false}
         autoComplete="off"
@@ -30,9 +31,18 @@ function createMaskedInput(mask: Mask) {
   };
 }
 
-const UpiInput = createMaskedInput(createVerbatimMask);
-const AccountNumberInput = createMaskedInput(createAccountNumberMask);
-const IfscInput = createMaskedInput(createIfscMask);
+const UpiInput = createMaskedInput(createVerbatimMask, {
+  placeholder: 'name@bank',
+  keyboardType: 'email-address',
+  autoCapitalize: 'none',
+});
+const AccountNumberInput = createMaskedInput(createAccountNumberMask, {
+  keyboardType: 'number-pad',
+});
+const IfscInput = createMaskedInput(createIfscMask, {
+  placeholder: 'SBIN 0001234',
+  autoCapitalize: 'characters',
+});
 
 interface DestinationFieldsProps {
   control: Control<PayoutFormValues>;
@@ -48,9 +58,6 @@ export function UpiFields({ control }: DestinationFieldsProps) {
       Input={UpiInput}
       label={t('wallet:method.upi')}
       hint={t('wallet:setup.upi.hint')}
-      placeholder="name@bank"
-      keyboardType="email-address"
-      autoCapitalize="none"
     />
   );
 }
@@ -77,7 +84,6 @@ export function BankFields({ control }: DestinationFieldsProps) {
         }}
         Input={AccountNumberInput}
         label={t('wallet:setup.account.label')}
-        keyboardType="number-pad"
       />
       <FormTextField
         control={control}
@@ -89,7 +95,6 @@ export function BankFields({ control }: DestinationFieldsProps) {
         }}
         Input={AccountNumberInput}
         label={t('wallet:setup.account.repeatLabel')}
-        keyboardType="number-pad"
       />
       <FormTextField
         control={control}
@@ -98,8 +103,6 @@ export function BankFields({ control }: DestinationFieldsProps) {
         Input={IfscInput}
         label={t('wallet:setup.ifsc.label')}
         hint={t('wallet:setup.ifsc.hint')}
-        placeholder="SBIN 0001234"
-        autoCapitalize="characters"
       />
     </>
   );

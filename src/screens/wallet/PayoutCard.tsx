@@ -1,35 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Payout, PayoutMethod, PayoutStatus } from '../../api/schema';
-import { Badge } from '../../components/Badge';
-import type { IconName } from '../../components/Icon';
+import type { Payout } from '../../api/schema';
 import { ListRow, ListSection } from '../../components/ListRow';
-import type { Tone } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { formatRupees } from '../../utils/format';
-
-export const payoutMethodIcons: Record<PayoutMethod, IconName> = {
-  upi: 'cellphone',
-  bank: 'bank-outline',
-};
-
-export const payoutTones: Record<PayoutStatus, Tone> = {
-  requested: 'warning',
-  processing: 'violet',
-  paid: 'success',
-  failed: 'error',
-};
-
-export function PayoutBadge({ status }: { status: PayoutStatus }) {
-  const { t } = useTranslation();
-  return (
-    <Badge
-      label={t(`wallet:payout.status.${status}`)}
-      tone={payoutTones[status]}
-    />
-  );
-}
+import { PayoutBadge } from './PayoutBadge';
+import { payoutMethodIcons } from './payoutMethodIcons';
 
 export function PayoutCard({ payout }: { payout: Payout }) {
   const { t } = useTranslation();
@@ -41,7 +18,7 @@ export function PayoutCard({ payout }: { payout: Payout }) {
         title={t('wallet:payout.cardTitle', {
           amount: formatRupees(payout.amount_inr),
         })}
-        hint={`${formatDay(t, payout.created_at)} · ${payout.destination_masked}`}
+        hint={`${payout.destination_masked}\n${formatDay(t, payout.created_at)}`}
         accessory={<PayoutBadge status={payout.status} />}
         onPress={() =>
           navigation.navigate('PayoutDetail', { payoutId: payout.id })

@@ -21,7 +21,8 @@ import { useRefreshControl } from '../../components/useRefreshControl';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
-import { PayoutBadge, payoutMethodIcons, payoutTones } from './PayoutCard';
+import { PayoutBadge, payoutTones } from './PayoutBadge';
+import { payoutMethodIcons } from './payoutMethodIcons';
 import { listPayoutSteps } from './progressSteps';
 
 const statusIcons: Record<PayoutStatus, IconName> = {

@@ -18,7 +18,7 @@ import { WriteButton } from '../../components/WriteButton';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatRupees } from '../../utils/format';
 import { BankFields, UpiFields } from './DestinationFields';
-import { payoutMethodIcons } from './PayoutCard';
+import { payoutMethodIcons } from './payoutMethodIcons';
 import { getMaxPayout, usePayoutForm } from './usePayoutForm';
 
 export function PayoutSetupScreen({
