@@ -31,8 +31,11 @@ var andheri = geo.Point{Lat: 19.1197, Lng: 72.8468}
 func addTestLogins(ctx context.Context, server *app.App, fakes fake.Services) error {
 	s := &script{ctx: ctx, server: server, handler: devapi.NewHandler(server, fakes)}
 	fakes.Clock.Advance(-historyLength)
+	// Due work runs after each day, so that a reward is credited on the day that its referral shows.
 	advanceDays := func(dayCount int) {
-		s.call(actor{}, http.MethodPost, "/dev/clock/advance", object{"hours": 24 * dayCount})
+		for range dayCount {
+			s.call(actor{}, http.MethodPost, "/dev/clock/advance", object{"hours": 24})
+		}
 	}
 
 	recruiter, companyID := s.addRecruiter(recruiterPhone, "Arogya Medicals", "Rekha Joshi")
