@@ -9,11 +9,18 @@ interface LoadingScreen {
   /** The API paths that supply the screen. */
   paths: RegExp;
   open?(app: App): Promise<void>;
+  /** The translation key of the button that repeats the request, if it is not Retry. */
+  retryKey?: string;
 }
 
 const seekerScreens: LoadingScreen[] = [
   { name: 'launch', paths: /^\/account$/ },
   { name: 'feed', paths: /^\/jobs$/ },
+  {
+    name: 'map',
+    paths: /^\/jobs\/clusters$/,
+    open: app => app.tap('jobs:feed.map', 'tab'),
+  },
   {
     name: 'job',
     paths: /^\/jobs\/(details|[\w-]{36})$/,
@@ -25,6 +32,19 @@ const seekerScreens: LoadingScreen[] = [
     open: app => app.tap('common:tab.applications', 'tab'),
   },
   {
+    name: 'invites',
+    paths: /^\/invites$/,
+    async open(app) {
+      await app.tap('common:tab.applications', 'tab');
+      await app.tap('applications:invites.tab', 'tab');
+    },
+  },
+  {
+    name: 'saved',
+    paths: /^\/saved-jobs$/,
+    open: app => app.tap('jobs:feed.savedJobs'),
+  },
+  {
     name: 'refer',
     paths: /^\/(wallet|referrals)$/,
     open: app => app.tap('common:tab.refer', 'tab'),
@@ -33,6 +53,11 @@ const seekerScreens: LoadingScreen[] = [
     name: 'profile',
     paths: /^\/profile$/,
     open: app => app.tap('common:tab.profile', 'tab'),
+  },
+  {
+    name: 'home editor',
+    paths: /^\/profile$/,
+    open: app => app.tap('jobs:feed.title'),
   },
 ];
 
@@ -53,6 +78,18 @@ const seekerDetailScreens: LoadingScreen[] = [
     open: app => app.tap('notifications:title'),
   },
   { name: 'history', paths: /^\/wallet\/entries$/, open: openWalletHistory },
+  {
+    // The form opens with the wallet of the Refer tab, so its only request is the preview.
+    name: 'withdrawal form',
+    paths: /^\/payouts\/preview$/,
+    async open(app) {
+      await app.tap('common:tab.refer', 'tab');
+      await app.tap('wallet:balance.withdraw');
+      await app.fill('wallet:method.upi', 'priya@okaxis');
+      await app.tap('common:action.continue');
+    },
+    retryKey: 'common:action.continue',
+  },
   {
     name: 'withdrawal',
     paths: /^\/payouts\/[\w-]{36}$/,
@@ -124,7 +161,7 @@ async function captureLoadingStates(
 ) {
   const { page } = app;
   await page.clock.install();
-  for (const { name, paths, open } of screens) {
+  for (const { name, paths, open, retryKey } of screens) {
     const isScreenRequest = (url: URL) => paths.test(url.pathname);
     await page.route(isScreenRequest, route =>
       app.ignoreRequest(route.request()),
@@ -145,7 +182,7 @@ async function captureLoadingStates(
         },
       }),
     );
-    await app.tap('common:action.retry');
+    await app.tap(retryKey ?? 'common:action.retry');
     await app.capture(`${name} error`);
     await page.unrouteAll();
   }
@@ -156,6 +193,10 @@ test('seeker loading', ({ app, seeker }) =>
 
 test('seeker detail loading', async ({ app, backend }) => {
   const seeker = await createSeekerWithPayout(backend, 300);
+  await backend.postDev('/wallet/credit', {
+    user_id: seeker.userId,
+    amount_inr: 400,
+  });
   await captureLoadingStates(app, seeker, seekerDetailScreens);
 });
 
