@@ -21,7 +21,7 @@ const IDLE_MS = 400;
 const LARGE_TEXT_CSS = `
   body { text-size-adjust: 130%; }
   [role=tab] { text-size-adjust: 115%; }
-  [aria-hidden=true], [role=img] { text-size-adjust: 100%; }`;
+  [aria-hidden=true], [role=img], [aria-label=Aaspaas] { text-size-adjust: 100%; }`;
 
 /** Drives the app by translation key, so that a scene runs in every language. */
 export class App {

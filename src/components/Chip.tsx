@@ -11,6 +11,8 @@ interface ChipProps {
   /** `radio` for one of several, `checkbox` for any of several, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
   isDisabled?: boolean;
+  /** Shares the width of its row with at most two other chips. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -20,6 +22,7 @@ export function Chip({
   icon,
   role = 'checkbox',
   isDisabled,
+  isStretched,
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'link' : 'text';
@@ -30,7 +33,11 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isStretched && styles.stretched,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text
@@ -58,6 +65,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
+  },
+  stretched: {
+    flexGrow: 1,
+    minWidth: '30%',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
   },
   selected: { borderColor: colors.link, backgroundColor: colors.tint },
   label: { flexShrink: 1 },

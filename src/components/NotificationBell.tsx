@@ -26,7 +26,7 @@ export function NotificationBell() {
       onPress={() => navigation.navigate('Notifications')}
     >
       {unreadCount > 0 && (
-        <View style={styles.badge}>
+        <View aria-hidden style={styles.badge}>
           <Text variant="metaStrong" color="onPrimary" allowFontScaling={false}>
             {unreadCount > MAX_SHOWN_COUNT
               ? `${MAX_SHOWN_COUNT}+`

@@ -21,6 +21,7 @@ export function PresetChips({
         <Chip
           key={preset}
           role="radio"
+          isStretched
           label={formatValue(preset)}
           isSelected={preset === value}
           onPress={() => onSelect(preset)}

@@ -29,14 +29,7 @@ export function RadiusControl({
   return (
     <Column>
       <Row isSpread>
-        <Column isFlexible>
-          <Text variant="title">{t('common:km', { distance: value })}</Text>
-          {commute && (
-            <Text variant="meta" color="textSecondary">
-              {t('pickers:radius.minutes', { minutes: commute.minutes })}
-            </Text>
-          )}
-        </Column>
+        <Text variant="title">{t('common:km', { distance: value })}</Text>
         {jobCount !== undefined && (
           <Badge
             tone={jobCount > 0 ? 'success' : 'neutral'}
@@ -47,6 +40,11 @@ export function RadiusControl({
           />
         )}
       </Row>
+      {commute && (
+        <Text variant="meta" color="textSecondary">
+          {t('pickers:radius.minutes', { minutes: commute.minutes })}
+        </Text>
+      )}
       {histogram && <HistogramBars histogram={histogram} radiusKm={value} />}
       <Column gap="sm">
         <RadiusSlider value={value} onChange={onChange} />

@@ -60,6 +60,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   ...lightColors,
   header: '#1E293B',
+  headerOverlay: 'rgba(255, 255, 255, 0.07)',
   link: '#7FB0FA',
   page: '#111827',
   card: '#1F2937',

@@ -14,6 +14,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WriteButton } from '../../components/WriteButton';
 import type { RootScreenProps } from '../../navigation/types';
+import { useIsSmallScreen } from '../../theme';
 import { formatPhone } from '../../utils/format';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
@@ -21,6 +22,7 @@ import { ResendButton } from './ResendButton';
 export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
   const { t } = useTranslation();
   const { phone, resendAfterSeconds } = route.params;
+  const isSmallScreen = useIsSmallScreen();
   const input = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
   const verifyOtp = useVerifyOtp();
@@ -72,7 +74,10 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
     >
       <ScrollContent isForm>
         <Column gap="md" style={styles.heading}>
-          <IconTile icon="message-lock-outline" size={96} />
+          <IconTile
+            icon="message-lock-outline"
+            size={isSmallScreen ? 64 : 96}
+          />
           <Text role="heading" variant="title" isCentered>
             {t('auth:code.title')}
           </Text>

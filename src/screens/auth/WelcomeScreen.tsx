@@ -15,7 +15,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WriteButton } from '../../components/WriteButton';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { spacing, useIsSmallScreen } from '../../theme';
 import { setServerError } from '../../utils/setServerError';
 import { LegalLinks } from '../settings/LegalLinks';
 import { WelcomeHero } from './WelcomeHero';
@@ -23,6 +23,7 @@ import { WelcomeHero } from './WelcomeHero';
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const form = useForm({ defaultValues: { phone: '' } });
   const requestOtp = useRequestOtp();
 
@@ -51,11 +52,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <KeyboardScrollView bounces={false}>
         <WelcomeHero />
         <Column
-          gap="lg"
+          gap={isSmallScreen ? 'md' : 'lg'}
           style={[styles.form, { paddingBottom: insets.bottom + spacing.md }]}
         >
           <Column gap="xs">
-            <Text role="heading" variant="display">
+            <Text role="heading" variant={isSmallScreen ? 'title' : 'display'}>
               {t('auth:welcome.title')}
             </Text>
             <Text color="textSecondary">{t('auth:welcome.body')}</Text>

@@ -35,7 +35,7 @@ export function OnboardingFooter({
   }
   return (
     <>
-      {step === 'home' && home && <DiscoverableQuestion />}
+      {step === 'home' && home && <DiscoverableSwitch />}
       <Button
         label={t('common:action.continue')}
         isBusy={isSubmitting}
@@ -53,14 +53,14 @@ export function OnboardingFooter({
 }
 
 /** In the footer, because below the map it would be out of view on a small phone. */
-function DiscoverableQuestion() {
+function DiscoverableSwitch() {
   const { t } = useTranslation();
   const { field } = useController<ProfileFormValues, 'discoverable'>({
     name: 'discoverable',
   });
   return (
     <SwitchRow
-      title={t('onboarding:home.discoverableQuestion')}
+      title={t('onboarding:home.discoverable')}
       hint={t('profile:discoverable.hint')}
       value={field.value}
       onChange={field.onChange}

@@ -6,6 +6,7 @@ import type { Profile, User } from '../../api/schema';
 import { ListRow, ListSection } from '../../components/ListRow';
 import { getTravelModePhrase } from '../../components/travelModes';
 import { formatRupees } from '../../utils/format';
+import { getLocalityAndCity } from '../../utils/placeLabel';
 
 const NAMED_SKILL_COUNT = 2;
 
@@ -17,7 +18,11 @@ export function AreaSection({ profile }: { profile: Profile }) {
       <ListRow
         icon="home-map-marker"
         title={t('profile:home.title')}
-        hint={profile.home_label || t('profile:home.missing')}
+        hint={
+          profile.home_label
+            ? getLocalityAndCity(profile.home_label)
+            : t('profile:home.missing')
+        }
         onPress={() => navigation.navigate('EditHome')}
       />
       <ListRow
