@@ -5,7 +5,8 @@ import { AirbnbRating } from 'react-native-ratings';
 import { limits } from '../api/limits';
 import { spacing, useTheme } from '../theme';
 
-const starImage = require('../assets/images/star.png');
+const filledStarImage = require('../assets/images/star.png');
+const outlinedStarImage = require('../assets/images/star-outline.png');
 
 const { minimum, maximum } = limits.Rating;
 
@@ -16,19 +17,9 @@ interface RatingInputProps {
   onChange(value: number): void;
 }
 
-/**
- * The only user of react-native-ratings. Its stars have no accessible names, so screen readers get one adjustable
- * control. React 19 ignores the library's defaultProps, so every prop is passed.
- */
+/** The stars of react-native-ratings have no accessible names, so screen readers get one adjustable control. */
 export function RatingInput({ label, value, onChange }: RatingInputProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-
-  // The library reads unSelectedColor, but its types omit it.
-  const starColors = {
-    selectedColor: colors.star,
-    unSelectedColor: colors.fieldBorder,
-  };
 
   function stepRating(step: number) {
     onChange(Math.min(maximum, Math.max(minimum, value + step)));
@@ -46,21 +37,43 @@ export function RatingInput({ label, value, onChange }: RatingInputProps) {
       }
       style={styles.rating}
     >
-      <AirbnbRating
-        count={maximum}
-        defaultRating={value}
-        showRating={false}
-        size={42}
-        starImage={starImage}
-        {...starColors}
-        starContainerStyle={styles.stars}
-        onFinishRating={onChange}
-      />
+      {Array.from({ length: maximum }, (_, index) => (
+        <Star
+          key={index}
+          isFilled={index < value}
+          onPress={() => onChange(index + 1)}
+        />
+      ))}
     </View>
   );
 }
 
+/**
+ * AirbnbRating draws all its stars from one image, so each star is a rating of its own.
+ * React 19 ignores the library's defaultProps, so every prop is passed.
+ */
+function Star({ isFilled, onPress }: { isFilled: boolean; onPress(): void }) {
+  const { colors } = useTheme();
+
+  // The library reads unSelectedColor, but its types omit it.
+  const starColors = {
+    selectedColor: colors.star,
+    unSelectedColor: colors.fieldBorder,
+  };
+
+  return (
+    <AirbnbRating
+      count={1}
+      defaultRating={isFilled ? 1 : 0}
+      showRating={false}
+      size={42}
+      starImage={isFilled ? filledStarImage : outlinedStarImage}
+      {...starColors}
+      onFinishRating={onPress}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  rating: { alignSelf: 'center' },
-  stars: { gap: spacing.md },
+  rating: { flexDirection: 'row', alignSelf: 'center', gap: spacing.md },
 });
