@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,6 @@ import { TabHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
-import type { ImageFile } from '../../../services/types';
 import { setServerError } from '../../../utils/setServerError';
 import { useFormDraft } from '../../../utils/useFormDraft';
 import { CompanyErrorSummary, CompanyFields } from './CompanyFields';
@@ -28,7 +26,6 @@ export function EmployerOnboardingScreen() {
   const toast = useToast();
   const form = useForm({ defaultValues: toCompanyValues() });
   const { finishDraft } = useFormDraft('companyForm', form);
-  const [logo, setLogo] = useState<ImageFile>();
   const createCompany = useCreateCompany();
   const uploadLogo = useSetCompanyLogo();
 
@@ -41,9 +38,9 @@ export function EmployerOnboardingScreen() {
       return;
     }
     finishDraft();
-    if (logo) {
+    if (values.logo) {
       uploadLogo
-        .mutateAsync(logo)
+        .mutateAsync(values.logo)
         .catch(error =>
           toast.showError(
             t('employer:logo.failed', { reason: getErrorMessage(error) }),
@@ -81,7 +78,7 @@ export function EmployerOnboardingScreen() {
         <Text color="textSecondary">{t('employer:onboarding.body')}</Text>
         <CompanyFields
           control={form.control}
-          logoField={<LogoField value={logo} onChange={setLogo} />}
+          logoField={<LogoField control={form.control} />}
         />
       </ScrollContent>
     </Screen>

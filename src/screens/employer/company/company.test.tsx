@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/builders/account';
 import { buildCompany } from '../../../../test/builders/company';
@@ -11,6 +11,21 @@ const onboardingRoutes = {
   'GET /account': buildUser({ role: 'employer', is_onboarded: false }),
   'GET /places/reverse': buildPlace(),
 };
+
+const logoFile = {
+  uri: 'file:///cache/logo.jpg',
+  name: 'image',
+  type: 'image/jpeg',
+};
+const imagePicker = {
+  pickImage: async () => ({ outcome: 'picked', file: logoFile }),
+};
+
+async function chooseLogo() {
+  await pressControl(/Add a logo/);
+  await pressControl(/gallery/i);
+  await screen.findByText('Logo chosen');
+}
 
 async function fillCompanyForm() {
   await fillField('Company name', 'Arogya Medicals');
@@ -68,23 +83,42 @@ test('onboarding resumes after a restart', async () => {
   expect(screen.getByText(buildPlace().label)).toBeOnTheScreen();
 });
 
-test('a refused logo does not undo onboarding', async () => {
-  const pickImage = async () => ({
-    outcome: 'picked',
-    file: new Blob(['image']),
+test('a chosen logo is restored after a restart', async () => {
+  const { services } = renderEmployerApp(onboardingRoutes, {
+    services: { imagePicker },
   });
+  await chooseLogo();
+  screen.unmount();
+
+  renderEmployerApp(onboardingRoutes, {
+    services: { storage: services.storage },
+  });
+
+  expect(await screen.findByLabelText('Company logo')).toHaveProp('source', {
+    uri: logoFile.uri,
+  });
+});
+
+test('a logo whose file cannot be read is removed', async () => {
+  renderEmployerApp(onboardingRoutes, { services: { imagePicker } });
+  await chooseLogo();
+
+  fireEvent(screen.getByLabelText('Company logo'), 'error');
+
+  expect(await screen.findByText('Add a logo')).toBeOnTheScreen();
+});
+
+test('a refused logo does not undo onboarding', async () => {
   renderEmployerApp(
     {
       ...onboardingRoutes,
       'POST /company': buildCompany(),
       'PUT /company/logo': refuse(422, 'Choose a JPEG or PNG.'),
     },
-    { services: { imagePicker: { pickImage } } },
+    { services: { imagePicker } },
   );
   await fillCompanyForm();
-  await pressControl(/Add a logo/);
-  await pressControl(/gallery/i);
-  await screen.findByText('Logo chosen');
+  await chooseLogo();
 
   await pressControl('Create company');
 

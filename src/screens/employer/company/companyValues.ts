@@ -1,5 +1,6 @@
 import type { Company, CompanyInput } from '../../../api/schema';
 import type { PickedLocation } from '../../../components/LocationPicker';
+import type { ImageFile } from '../../../services/types';
 import { getOffice } from '../shared/locations';
 
 export interface CompanyValues {
@@ -8,6 +9,8 @@ export interface CompanyValues {
   recruiter_name: string;
   /** The form requires it, so it is null only before submission. */
   office: PickedLocation | null;
+  /** Chosen in onboarding, and uploaded once the company exists. */
+  logo: ImageFile | null;
 }
 
 export function toCompanyValues(company?: Company): CompanyValues {
@@ -16,11 +19,13 @@ export function toCompanyValues(company?: Company): CompanyValues {
     gstin: company?.gstin ?? '',
     recruiter_name: company?.recruiter_name ?? '',
     office: company ? getOffice(company) : null,
+    logo: null,
   };
 }
 
 export function toCompanyInput({
   office,
+  logo: _logo,
   ...fields
 }: CompanyValues): CompanyInput {
   if (!office) {
