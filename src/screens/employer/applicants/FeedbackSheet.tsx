@@ -2,23 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveFeedback } from '../../../api/applicants';
-import { limits } from '../../../api/limits';
-import type { Application } from '../../../api/schema';
-import { RequestError } from '../../../components/ErrorMessage';
 import { Field } from '../../../components/Field';
 import { RatingInput } from '../../../components/RatingInput';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import type { DialogProps } from '../../../components/useDialog';
-import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
-import { SheetSubject } from './SheetSubject';
+import { type ApplicantDialogProps, ApplicantSheet } from './ApplicantSheet';
+import { NoteField } from './NoteField';
 
-export function FeedbackSheet({
-  application,
-  ...modalProps
-}: DialogProps & { application: Application }) {
+export function FeedbackSheet(props: ApplicantDialogProps) {
+  const { application, onClose } = props;
   const { t } = useTranslation();
   const toast = useToast();
   const saveFeedback = useSaveFeedback();
@@ -42,28 +34,21 @@ export function FeedbackSheet({
       {
         onSuccess() {
           toast.showSuccess(t('hiring:feedback.saved'));
-          modalProps.onClose();
+          onClose();
         },
       },
     );
   }
 
   return (
-    <Sheet
-      {...modalProps}
+    <ApplicantSheet
+      {...props}
       title={t('hiring:feedback.title')}
-      footer={
-        <>
-          <RequestError error={saveFeedback.error} />
-          <WriteButton
-            label={t('hiring:feedback.save')}
-            isBusy={saveFeedback.isPending || saveFeedback.isSuccess}
-            onPress={submitFeedback}
-          />
-        </>
-      }
+      mutation={saveFeedback}
+      submitLabel={t('hiring:feedback.save')}
+      isSubmitDisabled={saveFeedback.isSuccess}
+      onSubmit={submitFeedback}
     >
-      <SheetSubject application={application} />
       <Field label={t('hiring:feedback.attendance')}>
         <SegmentedControl<typeof attendance>
           options={[
@@ -89,15 +74,12 @@ export function FeedbackSheet({
           onChange={setRating}
         />
       </Field>
-      <TextField
+      <NoteField
         label={t('hiring:feedback.note')}
         placeholder={t('hiring:feedback.notePlaceholder')}
-        isOptional
-        multiline
-        maxLength={limits.Note.maxLength}
         value={note}
         onChangeText={setNote}
       />
-    </Sheet>
+    </ApplicantSheet>
   );
 }

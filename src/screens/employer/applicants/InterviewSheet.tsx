@@ -2,17 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeStage } from '../../../api/applicants';
-import { limits } from '../../../api/limits';
 import type { Application } from '../../../api/schema';
-import { RequestError } from '../../../components/ErrorMessage';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import type { DialogProps } from '../../../components/useDialog';
-import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { formatDayAndTime } from '../../../utils/dates';
+import { type ApplicantDialogProps, ApplicantSheet } from './ApplicantSheet';
 import { InterviewTimePicker } from './InterviewTimePicker';
-import { SheetSubject } from './SheetSubject';
+import { NoteField } from './NoteField';
 
 function getUpcomingTime({ interview_at }: Application): number | undefined {
   const time = interview_at ? Date.parse(interview_at) : 0;
@@ -20,10 +15,8 @@ function getUpcomingTime({ interview_at }: Application): number | undefined {
 }
 
 /** Schedules the interview, or changes its time and note. */
-export function InterviewSheet({
-  application,
-  ...modalProps
-}: DialogProps & { application: Application }) {
+export function InterviewSheet(props: ApplicantDialogProps) {
+  const { application, onClose } = props;
   const { t } = useTranslation();
   const toast = useToast();
   const changeStage = useChangeStage();
@@ -41,49 +34,36 @@ export function InterviewSheet({
       {
         onSuccess() {
           toast.showSuccess(t('hiring:moved.interview_scheduled'));
-          modalProps.onClose();
+          onClose();
         },
       },
     );
   }
 
   return (
-    <Sheet
-      {...modalProps}
+    <ApplicantSheet
+      {...props}
       title={t(
         application.interview_at
           ? 'hiring:interview.reschedule'
           : 'hiring:move.interview_scheduled',
       )}
-      footer={
-        <>
-          <RequestError error={changeStage.error} />
-          <WriteButton
-            label={
-              time
-                ? t('hiring:interview.confirm', {
-                    time: formatDayAndTime(t, time),
-                  })
-                : t('hiring:interview.chooseTime')
-            }
-            isDisabled={!time}
-            isBusy={changeStage.isPending}
-            onPress={() => time && saveInterview(time)}
-          />
-        </>
+      mutation={changeStage}
+      submitLabel={
+        time
+          ? t('hiring:interview.confirm', { time: formatDayAndTime(t, time) })
+          : t('hiring:interview.chooseTime')
       }
+      isSubmitDisabled={!time}
+      onSubmit={() => time && saveInterview(time)}
     >
-      <SheetSubject application={application} />
       <InterviewTimePicker value={time} onChange={setTime} />
-      <TextField
+      <NoteField
         label={t('hiring:interview.note')}
         placeholder={t('hiring:interview.notePlaceholder')}
-        isOptional
-        multiline
-        maxLength={limits.Note.maxLength}
         value={note}
         onChangeText={setNote}
       />
-    </Sheet>
+    </ApplicantSheet>
   );
 }
