@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Application } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
 import { MatchRing } from '../../../components/MatchRing';
+import { NameHeading } from '../../../components/NameHeading';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatPhone } from '../../../utils/format';
@@ -26,9 +27,7 @@ export function ApplicantHeading({
           size={56}
         />
         <Column isFlexible>
-          <Text role="heading" variant="section">
-            {getApplicantName(t, application)}
-          </Text>
+          <NameHeading name={getApplicantName(t, application)} />
           {applicant?.phone ? (
             <Text selectable color="textSecondary">
               {formatPhone(applicant.phone)}

@@ -57,10 +57,9 @@ export function CandidateSummary({
           </View>
           {firstSkill ? (
             <Badge
-              label={
-                otherSkills.length
-                  ? `${firstSkill} +${otherSkills.length}`
-                  : firstSkill
+              label={firstSkill}
+              suffix={
+                otherSkills.length > 0 ? `+${otherSkills.length}` : undefined
               }
             />
           ) : null}
