@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../../api/company';
 import type { Job } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useOpenTalentSearch } from '../shared/useOpenTalentSearch';
 
 interface NoApplicantsProps {
   job?: Job;
@@ -18,7 +18,7 @@ export function NoApplicants({
   onClearFilter,
 }: NoApplicantsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTalentSearch = useOpenTalentSearch();
   const isVerified = useCompany().data?.status === 'verified';
 
   if (isFiltered) {
@@ -51,13 +51,7 @@ export function NoApplicants({
         <Button
           icon="account-search-outline"
           label={t('employer:action.findPeople')}
-          onPress={() =>
-            navigation.navigate(
-              'EmployerTabs',
-              { screen: 'Talent', params: { jobId: job.id } },
-              { pop: true },
-            )
-          }
+          onPress={() => openTalentSearch(job.id)}
         />
       )}
     </EmptyState>

@@ -10,6 +10,7 @@ import { Column } from '../../../components/Stack';
 import type { Tone } from '../../../theme';
 import { getLocality } from '../../../utils/placeLabel';
 import { CloseJobDialog, DeleteDraftDialog } from './EndJobDialogs';
+import { useOpenTalentSearch } from './useOpenTalentSearch';
 
 type JobAction = 'edit' | 'duplicate' | 'findPeople' | 'close' | 'delete';
 
@@ -31,6 +32,7 @@ const actionRows: Record<JobAction, { icon: IconName; tone?: Tone }> = {
 export function JobActions({ job, onFinish }: { job: Job; onFinish(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTalentSearch = useOpenTalentSearch();
   const [modal, setModal] = useState<'menu' | 'close' | 'delete'>('menu');
   const [isVisible, setIsVisible] = useState(true);
   const [selectedAction, setSelectedAction] = useState<JobAction>();
@@ -44,11 +46,7 @@ export function JobActions({ job, onFinish }: { job: Job; onFinish(): void }) {
     }
     onFinish();
     if (selectedAction === 'findPeople') {
-      navigation.navigate(
-        'EmployerTabs',
-        { screen: 'Talent', params: { jobId: job.id } },
-        { pop: true },
-      );
+      openTalentSearch(job.id);
     } else if (selectedAction) {
       navigation.navigate('EditJob', {
         jobId: job.id,
