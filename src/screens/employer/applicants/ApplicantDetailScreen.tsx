@@ -18,6 +18,7 @@ import { CandidateProfile } from '../shared/CandidateProfile';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
 import { ApplicantButtons, type ApplicantProps } from './ApplicantButtons';
 import { ApplicantHeading } from './ApplicantHeading';
+import { ApplicantSkeleton } from './ApplicantSkeleton';
 import { FeedbackCard } from './FeedbackCard';
 import { listForwardStages, stageIcons } from './stageOptions';
 import { useApplicantActions } from './useApplicantActions';
@@ -51,7 +52,7 @@ export function ApplicantDetailScreen({
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ApplicantSkeleton />}>
         {application => (
           <ScrollContent refreshControl={refreshControl}>
             <ApplicantHeading application={application} />

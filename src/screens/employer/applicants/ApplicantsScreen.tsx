@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RootScreenProps } from '../../../navigation/types';
 import { getLocality } from '../../../utils/placeLabel';
+import { CandidateListSkeleton } from '../shared/CandidateSkeletons';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
 import { JobActions } from '../shared/JobActions';
 import { ApplicantCard } from './ApplicantCard';
@@ -86,6 +87,7 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
             renderItem={application => (
               <ApplicantCard application={application} actions={actions} />
             )}
+            skeleton={<CandidateListSkeleton />}
             empty={
               <NoApplicants
                 job={job}

@@ -11,6 +11,7 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { CompanyStatusNotice } from '../shared/CompanyStatusNotice';
 import { CompanyLogoButton } from './CompanyLogoButton';
+import { CompanySkeleton } from './CompanySkeleton';
 
 export function CompanyScreen() {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function CompanyScreen() {
       hasColoredHeader
       query={query}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CompanySkeleton />}>
         {company => (
           <ScrollContent refreshControl={refreshControl}>
             <CompanyStatusNotice company={company} />

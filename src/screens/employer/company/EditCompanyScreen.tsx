@@ -15,6 +15,7 @@ import { WriteButton } from '../../../components/WriteButton';
 import { useToast } from '../../../context/ToastContext';
 import { setServerError } from '../../../utils/setServerError';
 import { getReviewStatus, reviewStatusStyles } from '../shared/companyStatus';
+import { FormSectionsSkeleton } from '../shared/FormSectionsSkeleton';
 import { CompanyErrorSummary, CompanyFields } from './CompanyFields';
 import {
   type CompanyValues,
@@ -29,7 +30,11 @@ export function EditCompanyScreen() {
   return company.data ? (
     <CompanyEditor company={company.data} />
   ) : (
-    <LoadingScreen title={t('employer:company.edit')} query={company} />
+    <LoadingScreen
+      title={t('employer:company.edit')}
+      query={company}
+      skeleton={<FormSectionsSkeleton />}
+    />
   );
 }
 

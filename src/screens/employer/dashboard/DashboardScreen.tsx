@@ -15,6 +15,7 @@ import { CompanyStatusNotice } from '../shared/CompanyStatusNotice';
 import { JobActions } from '../shared/JobActions';
 import { CompanyJobCard } from './CompanyJobCard';
 import { DashboardHeader } from './DashboardHeader';
+import { DashboardSkeleton } from './DashboardSkeleton';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
@@ -72,6 +73,7 @@ export function DashboardScreen() {
             onOpenMenu={() => setMenuJob(job)}
           />
         )}
+        skeleton={<DashboardSkeleton />}
         empty={
           <EmptyState
             icon="office-building"

@@ -4,6 +4,7 @@ import { useCompany } from '../../../api/company';
 import { useCompanyJob } from '../../../api/companyJobs';
 import { LoadingScreen } from '../../../components/LoadingScreen';
 import type { RootScreenProps } from '../../../navigation/types';
+import { FormSectionsSkeleton } from '../shared/FormSectionsSkeleton';
 import { JobForm } from './JobForm';
 
 export function EditJobScreen({ route }: RootScreenProps<'EditJob'>) {
@@ -17,6 +18,7 @@ export function EditJobScreen({ route }: RootScreenProps<'EditJob'>) {
     <JobForm company={company.data} mode={mode} source={job.data} />
   ) : (
     <LoadingScreen
+      skeleton={<FormSectionsSkeleton />}
       title={t(`employer:form.heading.${mode}`)}
       query={company.data ? job : company}
     />

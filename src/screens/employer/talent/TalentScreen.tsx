@@ -14,6 +14,7 @@ import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
 import { JobChoiceSheet } from './JobChoiceSheet';
 import { JobSelector } from './JobSelector';
 import { TalentSearch } from './TalentSearch';
+import { TalentSkeleton } from './TalentSkeleton';
 
 export function TalentScreen({
   route,
@@ -23,7 +24,7 @@ export function TalentScreen({
   const query = useCompany();
   return (
     <Screen header={<TabHeader title={t('hiring:talent.title')} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TalentSkeleton />}>
         {company =>
           company.status === 'verified' ? (
             <JobTalentSearch
@@ -61,7 +62,7 @@ function JobTalentSearch({
       ? undefined
       : (jobs.find(({ id }) => id === jobId) ?? jobs.at(0));
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<TalentSkeleton />}>
       {() => (
         <>
           <TalentSearch

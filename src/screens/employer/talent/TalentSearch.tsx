@@ -20,6 +20,7 @@ import {
 import { NoTalent } from './NoTalent';
 import { SearchCriteriaCard } from './SearchCriteriaCard';
 import { TalentCard } from './TalentCard';
+import { TalentSkeleton } from './TalentSkeleton';
 
 const DEFAULT_RADIUS_KM = 10;
 
@@ -80,6 +81,7 @@ export function TalentSearch({ company, job, jobSelector }: TalentSearchProps) {
           getKey={talent => talent.user_id}
           header={header}
           renderItem={talent => <TalentCard talent={talent} jobId={job?.id} />}
+          skeleton={<TalentSkeleton />}
           empty={
             <NoTalent
               radiusKm={radiusKm}
