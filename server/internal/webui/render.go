@@ -4,22 +4,14 @@ import (
 	"bytes"
 	_ "embed" // For partialsSource.
 	"fmt"
-	"hash/crc32"
 	"html/template"
 	"io/fs"
 	"net/http"
 	"path"
-	"regexp"
-	"strings"
-	"unicode"
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/i18n"
 )
-
-const avatarHueCount = 6
-
-var mobilePattern = regexp.MustCompile(`^\+91(\d{5})(\d{5})$`)
 
 //go:embed partials.html
 var partialsSource string
@@ -30,7 +22,7 @@ var sharedFuncs = template.FuncMap{
 	"formatSalary": formatSalary,
 	"formatPhone":  formatPhone,
 	"getInitials":  getInitials,
-	"getAvatarHue": func(name string) uint32 { return crc32.ChecksumIEEE([]byte(name)) % avatarHueCount },
+	"getAvatarHue": getAvatarHue,
 	"buildParams":  BuildParams,
 }
 
@@ -65,27 +57,6 @@ func (p Pages) Render(w http.ResponseWriter, status int, fileName string, data a
 func DescribeError(r *http.Request, err error, language i18n.Language) (status int, message string) {
 	refusal := apperr.Describe(r, err)
 	return refusal.HTTPStatus(), refusal.Localize(language)
-}
-
-// formatSalary formats a range, or one amount when both ends are equal.
-func formatSalary(salaryMin, salaryMax int) string {
-	if salaryMin == salaryMax {
-		return i18n.FormatRupees(salaryMin)
-	}
-	return i18n.FormatRupees(salaryMin) + " – " + i18n.FormatNumber(salaryMax)
-}
-
-// formatPhone groups an E.164 mobile number as +91 98765 43210, and returns other text unchanged.
-func formatPhone(phone string) string { return mobilePattern.ReplaceAllString(phone, "+91 $1 $2") }
-
-func getInitials(name string) string {
-	var initials []rune
-	for word := range strings.FieldsSeq(name) {
-		if index := strings.IndexFunc(word, unicode.IsLetter); index >= 0 && len(initials) < 2 {
-			initials = append(initials, unicode.ToUpper([]rune(word[index:])[0]))
-		}
-	}
-	return string(initials)
 }
 
 // BuildParams pairs names with values, for a template or message that takes several arguments.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../api/connection';
-import type { Application } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
@@ -12,12 +11,7 @@ import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { formatPhone } from '../../../utils/format';
 import { useDialer } from '../../../utils/useDialer';
 import { listForwardStages } from './stageOptions';
-import type { ApplicantActions } from './useApplicantActions';
-
-export interface ApplicantProps {
-  application: Application;
-  actions: ApplicantActions;
-}
+import type { ApplicantProps } from './useApplicantActions';
 
 /** Call, Reject and the next stage, each only when it is possible. */
 export function ApplicantButtons({ application, actions }: ApplicantProps) {

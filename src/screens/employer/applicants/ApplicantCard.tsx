@@ -9,8 +9,9 @@ import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { formatDayAndTime } from '../../../utils/dates';
 import { CandidateSummary } from '../shared/CandidateSummary';
-import { ApplicantButtons, type ApplicantProps } from './ApplicantButtons';
+import { ApplicantButtons } from './ApplicantButtons';
 import { ApplicantStageBadge } from './ApplicantStageBadge';
+import type { ApplicantProps } from './useApplicantActions';
 
 export function ApplicantCard({ application, actions }: ApplicantProps) {
   const { t } = useTranslation();

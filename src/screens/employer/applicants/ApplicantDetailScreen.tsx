@@ -16,12 +16,15 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { formatDayAndTime } from '../../../utils/dates';
 import { CandidateProfile } from '../shared/CandidateProfile';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
-import { ApplicantButtons, type ApplicantProps } from './ApplicantButtons';
+import { ApplicantButtons } from './ApplicantButtons';
 import { ApplicantHeading } from './ApplicantHeading';
 import { ApplicantSkeleton } from './ApplicantSkeleton';
 import { FeedbackCard } from './FeedbackCard';
 import { listForwardStages, stageIcons } from './stageOptions';
-import { useApplicantActions } from './useApplicantActions';
+import {
+  type ApplicantProps,
+  useApplicantActions,
+} from './useApplicantActions';
 
 export function ApplicantDetailScreen({
   route,

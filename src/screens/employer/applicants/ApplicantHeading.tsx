@@ -7,7 +7,7 @@ import { NameHeading } from '../../../components/NameHeading';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatPhone } from '../../../utils/format';
-import { DistanceBadge } from '../shared/CandidateSummary';
+import { DistanceBadge } from '../shared/DistanceBadge';
 import { getApplicantName } from './applicantName';
 import { ApplicantStageBadge } from './ApplicantStageBadge';
 

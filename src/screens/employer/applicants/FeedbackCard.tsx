@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import type { ApplicantProps } from './ApplicantButtons';
+import type { ApplicantProps } from './useApplicantActions';
 
 /** Shows the saved feedback, or the way to its form, which the server enables after the interview. */
 export function FeedbackCard({ application, actions }: ApplicantProps) {

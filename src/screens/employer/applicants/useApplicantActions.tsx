@@ -9,11 +9,16 @@ import { FeedbackSheet } from './FeedbackSheet';
 import { InterviewSheet } from './InterviewSheet';
 import type { TargetStage } from './stageOptions';
 
-export interface ApplicantActions {
+interface ApplicantActions {
   /** Saves the stage, or opens the sheet or confirmation that it needs. */
   selectStage(application: Application, stage: TargetStage): void;
   openFeedback(application: Application): void;
   isSaving(application: Application): boolean;
+}
+
+export interface ApplicantProps {
+  application: Application;
+  actions: ApplicantActions;
 }
 
 /** Returns what a recruiter can do to an application, and the dialogs that the screen must render once. */

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatRupees } from '../../../utils/format';
-import { type Candidate, listSkills } from './CandidateSummary';
+import { type Candidate, listSkills } from './candidate';
 
 /** Everything that a candidate has told employers. */
 export function CandidateProfile({ candidate }: { candidate: Candidate }) {

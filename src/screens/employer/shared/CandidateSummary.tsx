@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Applicant } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { MatchRing } from '../../../components/MatchRing';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatRupees } from '../../../utils/format';
-
-/** What an applicant and a talent search result have in common. */
-export type Candidate = Omit<Applicant, 'is_deleted' | 'phone'>;
+import { type Candidate, listSkills } from './candidate';
+import { DistanceBadge } from './DistanceBadge';
 
 interface CandidateSummaryProps {
   candidate: Candidate;
@@ -67,23 +65,6 @@ export function CandidateSummary({
         {status}
       </Row>
     </Column>
-  );
-}
-
-/** Returns the skills of candidate, the matched ones first. */
-export function listSkills(candidate: Candidate): string[] {
-  return [...new Set([...candidate.matched_skills, ...candidate.skills])];
-}
-
-/** An employer sees distances from the centre of a privacy cell, never from the home. */
-export function DistanceBadge({ distanceKm }: { distanceKm: number }) {
-  const { t } = useTranslation();
-  return (
-    <Badge
-      tone="info"
-      icon="map-marker"
-      label={t('hiring:candidate.distance', { distance: distanceKm })}
-    />
   );
 }
 
