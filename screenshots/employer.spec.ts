@@ -46,7 +46,9 @@ test('applicants', async ({ app, recruiter }) => {
   await app.goBack();
   await app.tapItem('Anjali Rao');
   await app.tap('hiring:feedback.add');
-  await app.captureModal('feedback');
+  await app.capture('feedback');
+  await app.page.getByRole('slider').locator('[tabindex]').nth(3).click();
+  await app.captureModal('feedback rated');
 });
 
 test('talent', async ({ app, recruiter }) => {

@@ -35,6 +35,11 @@ test.describe('on a laptop', () => {
     await sheet.add('company');
     await page.getByRole('button', { name: 'Return' }).click();
     await sheet.add('return dialog');
+    await page.goto(`${server.backofficeUrl}/companies?tab=all&q=Arogya`);
+    await page.getByRole('link', { name: 'Arogya Medicals' }).first().click();
+    await page.getByRole('link', { name: 'Feedback' }).click();
+    await page.getByRole('table').scrollIntoViewIfNeeded();
+    await sheet.add('company feedback');
     for (const path of ['payouts', 'referrals', 'audit', 'disputes']) {
       await page.goto(`${server.backofficeUrl}/${path}`);
       await sheet.add(path);

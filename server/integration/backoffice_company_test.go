@@ -71,6 +71,26 @@ func TestReturnedCompanyRejoinsTheQueueWhenEdited(t *testing.T) {
 	expectEqual(t, recruiter.getCompany().ReturnReason, nil)
 }
 
+func TestCompanyLeavesTheQueueWhenItsRecruiterDeletesTheAccount(t *testing.T) {
+	server := startServer(t)
+	staff, recruiter := server.signInStaff(), server.createPendingRecruiter()
+	staff.open("/companies").expectPage(200, "Sahyadri Mart", `title="Waiting"`)
+
+	recruiter.delete("/account").expectStatus(204)
+
+	staff.open("/companies").expectStatus(200).expectNoText("Sahyadri Mart", `title="Waiting"`)
+}
+
+func TestCompanyWithoutARecruiterIsNotOfferedForVerification(t *testing.T) {
+	server := startServer(t)
+	staff, recruiter := server.signInStaff(), server.createPendingRecruiter()
+	path := getCompanyPath(recruiter)
+
+	recruiter.delete("/account").expectStatus(204)
+
+	staff.open(path).expectPage(200, "Deleted account").expectNoText(path+"/verify", path+"/return")
+}
+
 func TestReturningAndSuspendingNeedAShortReason(t *testing.T) {
 	server := startServer(t)
 	staff, path := server.signInStaff(), getCompanyPath(server.createPendingRecruiter())

@@ -4,12 +4,19 @@
 -- Each count stops at 100, which the pages show as "99+".
 -- name: CountWaitingWork :one
 SELECT
-    (SELECT count(*) FROM (SELECT 1 FROM companies c WHERE c.status = 'pending' AND c.return_reason IS NULL ORDER BY c.created_at LIMIT 100) counted)::integer AS company_count,
+    (SELECT count(*) FROM (
+        SELECT 1 FROM companies c
+        WHERE c.status = 'pending' AND c.return_reason IS NULL AND EXISTS (SELECT 1 FROM recruiters r WHERE r.company_id = c.id)
+        ORDER BY c.created_at LIMIT 100
+    ) counted)::integer AS company_count,
     (SELECT count(*) FROM (SELECT 1 FROM payouts p WHERE p.status = 'requested' ORDER BY p.created_at LIMIT 100) counted)::integer AS payout_count,
     (SELECT count(*) FROM (SELECT 1 FROM disputes d WHERE d.outcome IS NULL ORDER BY d.created_at LIMIT 100) counted)::integer AS dispute_count;
 
+-- A company whose recruiter has deleted the account no longer waits.
 -- name: ListWaitingCompanyIDs :many
-SELECT id FROM companies WHERE status = 'pending' AND return_reason IS NULL ORDER BY created_at, id
+SELECT c.id FROM companies c
+WHERE c.status = 'pending' AND c.return_reason IS NULL AND EXISTS (SELECT 1 FROM recruiters r WHERE r.company_id = c.id)
+ORDER BY c.created_at, c.id
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
 
 -- name: ListCompanyIDs :many
@@ -44,7 +51,7 @@ LEFT JOIN users u ON u.id = r.user_id
 WHERE c.id = @id;
 
 -- name: ListCompanyFeedback :many
-SELECT f.id, f.attended, f.rating, f.note, f.created_at, f.voided_at, j.title AS job_title, p.name AS applicant_name
+SELECT f.id, f.company_id, f.attended, f.rating, f.note, f.created_at, f.voided_at, j.title AS job_title, p.name AS applicant_name
 FROM interview_feedback f
 JOIN applications a ON a.id = f.application_id
 JOIN jobs j ON j.id = a.job_id

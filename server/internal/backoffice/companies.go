@@ -70,7 +70,7 @@ func (s *Server) showCompany(w http.ResponseWriter, r *http.Request, member staf
 	if err := errors.Join(err, s.loadCompanyTab(r, &page)); err != nil {
 		return err
 	}
-	return s.render(w, r, member, "company.html", page)
+	return s.render(w, r, member, "company_"+page.Request.Tab+".html", page)
 }
 
 func (s *Server) loadCompanyTab(r *http.Request, page *companyPage) (err error) {

@@ -6,33 +6,29 @@
   {{template "tabs" .}}
   {{template "search" buildParams "Text" .SearchText "Label" "Name, GSTIN or mobile number"}}
 </div>
-{{if .Rows}}
-<div class="card table">
-  <table>
-    <thead><tr><th>Company</th><th>Recruiter</th><th>GSTIN</th><th>Open jobs</th><th>Status</th><th>Joined</th></tr></thead>
-    <tbody>
-      {{range .Rows}}
-      <tr>
-        <td>
-          <div class="row">
-            {{template "avatar" .Name}}
-            <div><a href="/companies/{{.ID}}"><strong>{{.Name}}</strong></a><small>{{.OfficeLabel}}</small></div>
-          </div>
-        </td>
-        <td>{{template "person" buildParams "Name" .RecruiterName "Phone" .Phone}}</td>
-        <td class="nowrap">{{with .GSTIN}}{{.}}{{else}}<span class="secondary-text">No GSTIN</span>{{end}}</td>
-        <td>{{formatNumber .OpenJobCount}}</td>
-        <td>{{template "company_status" .}}</td>
-        <td>{{template "time" .CreatedAt}}</td>
-      </tr>
-      {{end}}
-    </tbody>
-  </table>
-</div>
-{{else if .SearchText}}
+{{template "table" .}}
+{{end}}
+
+{{define "headings"}}<th>Company</th><th>Recruiter</th><th>GSTIN</th><th>Open jobs</th><th>Status</th><th>Joined</th>{{end}}
+
+{{define "cells"}}
+<td>
+  <div class="row">
+    {{template "avatar" .Name}}
+    <div><a href="/companies/{{.ID}}"><strong>{{.Name}}</strong></a><small>{{.OfficeLabel}}</small></div>
+  </div>
+</td>
+<td>{{template "person" buildParams "Name" .RecruiterName "Phone" .Phone}}</td>
+<td class="nowrap">{{with .GSTIN}}{{.}}{{else}}<span class="secondary-text">No GSTIN</span>{{end}}</td>
+<td>{{formatNumber .OpenJobCount}}</td>
+<td>{{template "company_status" .}}</td>
+<td>{{template "time" .CreatedAt}}</td>
+{{end}}
+
+{{define "no_rows"}}
+{{if .SearchText}}
 {{template "empty" buildParams "Icon" "search" "Title" "No company matches" "Text" "Try part of the name, or the whole GSTIN or mobile number."}}
 {{else}}
 {{template "empty" buildParams "Icon" "company" "Title" "No companies here" "Text" "A new company appears under Waiting as soon as its recruiter signs up."}}
 {{end}}
-{{template "pager" .}}
 {{end}}

@@ -16,8 +16,16 @@
 </form>
 {{end}}
 
-{{/* Takes a list. */}}
-{{define "pager"}}
+{{/* Takes a list. The page defines "headings", "cells", which takes a row, and "no_rows", which takes the list. */}}
+{{define "table"}}
+{{if .Rows}}
+<div class="card table">
+  <table>
+    <thead><tr>{{template "headings"}}</tr></thead>
+    <tbody>{{range .Rows}}<tr>{{template "cells" .}}</tr>{{end}}</tbody>
+  </table>
+</div>
+{{else}}{{template "no_rows" .}}{{end}}
 {{if or .PreviousURL .NextURL}}
 <nav class="pager" aria-label="Pages">
   {{with .PreviousURL}}<a class="button outlined compact" href="{{.}}">Previous</a>{{end}}

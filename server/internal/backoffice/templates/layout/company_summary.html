@@ -1,6 +1,5 @@
-{{template "shell" buildParams "View" . "Section" "Companies"}}
-
-{{define "content"}}
+{{/* Takes a companyPage. It is the part of that page above the selected tab. */}}
+{{define "company_summary"}}
 {{$company := .Company}}
 <a class="back" href="/companies">{{template "icon" "back"}}Companies</a>
 <section class="card stack">
@@ -9,7 +8,10 @@
       {{if $company.LogoID}}<img class="avatar" src="/companies/{{$company.ID}}/logo" alt="Logo">{{else}}{{template "avatar" $company.Name}}{{end}}
       <div><h1>{{$company.Name}}</h1>{{template "company_status" $company}}</div>
     </div>
-    <div class="chips">{{template "company_actions" $company}}</div>
+    <div class="chips">
+      {{template "suspension_actions" $company}}
+      {{if and (eq $company.Status "pending") .RecruiterName}}{{template "verification_actions" $company}}{{end}}
+    </div>
   </div>
   {{with $company.ReturnReason}}<p class="notice info">{{template "icon" "clock"}}<span>Returned to the recruiter: {{.}}</span></p>{{end}}
   {{if .SameGSTINCount}}
@@ -31,12 +33,9 @@
   </p>
 </section>
 {{template "tabs" .Request}}
-{{if eq .Request.Tab "feedback"}}{{template "company_feedback" .}}
-{{else if eq .Request.Tab "history"}}{{template "audit_table" .History}}
-{{else}}{{template "company_jobs" .Jobs}}{{end}}
 {{end}}
 
-{{define "company_actions"}}
+{{define "suspension_actions"}}
 {{$path := printf "/companies/%s" .ID}}
 {{if eq .Status "suspended"}}
 {{template "confirm" buildParams "Path" (print $path "/reinstate") "Label" "Reinstate" "Icon" "shield"
@@ -45,7 +44,10 @@
 {{template "confirm" buildParams "Path" (print $path "/suspend") "Label" "Suspend" "Style" "outlined danger" "IsDestructive" true "Icon" "alert"
   "Title" "Suspend this company?" "Text" "Its jobs are hidden and it loses access to candidates at once." "ReasonLabel" "Reason, for the audit log"}}
 {{end}}
-{{if eq .Status "pending"}}
+{{end}}
+
+{{define "verification_actions"}}
+{{$path := printf "/companies/%s" .ID}}
 {{template "confirm" buildParams "Path" (print $path "/return") "Label" "Return" "Style" "outlined" "Icon" "mail"
   "Title" "Return to the recruiter?" "Text" "The company stays pending, and rejoins the queue when they edit it." "ReasonLabel" "What should they fix?"}}
 <form method="post" action="{{$path}}/verify">
@@ -53,5 +55,4 @@
   <input type="hidden" name="gstin" value="{{with .GSTIN}}{{.}}{{end}}">
   <button class="button compact">{{template "icon" "shield"}}Verify</button>
 </form>
-{{end}}
 {{end}}
