@@ -7,6 +7,7 @@ import {
 } from './support/builders';
 import { expect, test } from './support/fixtures';
 import { pickFromGallery } from './support/flows';
+import { dropNextResponse } from './support/network';
 
 async function createApplication(backend: Backend) {
   const { office, recruiter, job } = await createHiringCompany(backend);
@@ -136,6 +137,28 @@ test('a half-filled job survives a restart', async ({
 
   await expect(page.getByLabel('Job title')).toHaveValue('Store Manager');
   await expect(page.getByRole('radio', { name: 'Part-time' })).toBeChecked();
+});
+
+test('a job that is edited after a lost response is saved once, with the edit', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const recruiter = await createRecruiter(backend);
+  await phone.launch(recruiter);
+  await phone.tap('Post job');
+  await page.getByLabel('Job title').fill('Cashier');
+  await dropNextResponse(page, 'POST', '/jobs');
+  await phone.tap('Save draft');
+  await expect(page.getByText(/We could not connect/)).toBeVisible();
+
+  await page.getByLabel('Job title').fill('Head Cashier');
+  await phone.tap('Save draft');
+
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect((await recruiter.api.GET('/company/jobs')).data?.items).toMatchObject([
+    { title: 'Head Cashier' },
+  ]);
 });
 
 test('a job is duplicated for a new branch', async ({

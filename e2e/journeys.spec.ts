@@ -1,26 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createRecruiter, createSeeker, KOTHRUD } from './support/builders';
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 import type { Phone } from './support/phone';
 
 test.use({ viewport: { width: 360, height: 640 } });
-
-/** Lets the next request with method to path reach the server, and drops its response. */
-async function dropNextResponse(page: Page, method: string, path: string) {
-  let hasDropped = false;
-  await page.route(
-    url => url.pathname === path,
-    async route => {
-      if (hasDropped || route.request().method() !== method) {
-        return route.fallback();
-      }
-      hasDropped = true;
-      await route.fetch();
-      await route.abort();
-    },
-  );
-}
 
 async function duplicateJobAt(phone: Phone, locality: string) {
   await phone.tap('Options for Cashier');

@@ -1765,7 +1765,8 @@ components:
         total_count: { type: integer }
     CompanyInput:
       type: object
-      required: [name, office_lat, office_lng, office_label, recruiter_name]
+      description: An absent or empty office_label becomes the name of the nearest locality.
+      required: [name, office_lat, office_lng, recruiter_name]
       properties:
         name: { $ref: '#/components/schemas/Name' }
         gstin: { $ref: '#/components/schemas/ShortInput' }
@@ -1910,6 +1911,9 @@ components:
         published_at: { type: string, format: date-time }
         updated_at: { type: string, format: date-time }
         stage_counts: { $ref: '#/components/schemas/StageCounts' }
+        idempotency_key:
+          type: string
+          description: The Idempotency-Key of the request that created the job.
     JobPage:
       type: object
       required: [items, next_cursor]

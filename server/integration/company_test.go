@@ -16,6 +16,12 @@ func TestNewCompanyIsPending(t *testing.T) {
 	expectEqual(t, company.GSTIN, new("29ZZZCZ0699Z1Z0"))
 }
 
+func TestOfficeWithoutALabelIsNamedByTheGazetteer(t *testing.T) {
+	recruiter := startServer(t).createPendingRecruiter(object{"office_label": ""})
+
+	expectEqual(t, recruiter.getCompany().OfficeLabel, "Kothrud, Pune, Maharashtra")
+}
+
 func TestParallelRequestsCreateOneCompany(t *testing.T) {
 	recruiter := startServer(t).signUp(api.RoleEmployer)
 
@@ -26,7 +32,7 @@ func TestParallelRequestsCreateOneCompany(t *testing.T) {
 
 func TestCompanyRefusalNamesItsField(t *testing.T) {
 	recruiter := startServer(t).signUp(api.RoleEmployer)
-	for field, value := range (object{"name": " ", "recruiter_name": "\x00", "office_label": "", "office_lat": 0, "gstin": "29ZZZCZ0699Z1Z1"}) {
+	for field, value := range (object{"name": " ", "recruiter_name": "\x00", "office_lat": 0, "gstin": "29ZZZCZ0699Z1Z1"}) {
 		refusal := decode[api.Error](recruiter.post("/company", buildCompanyBody(object{field: value})), 422)
 
 		expectEqual(t, refusal.Field, &field)

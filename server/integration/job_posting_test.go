@@ -150,6 +150,14 @@ func TestRepeatedIdempotencyKeyMakesOneJob(t *testing.T) {
 	expectEqual(t, second.ID, first.ID)
 }
 
+func TestJobReportsTheIdempotencyKeyThatCreatedIt(t *testing.T) {
+	recruiter := startServer(t).createRecruiter().withHeader("Idempotency-Key", "key-1")
+
+	job := recruiter.publishJob()
+
+	expectEqual(t, job.IdempotencyKey, new("key-1"))
+}
+
 func TestIdempotencyKeyOfAnotherCompanyMakesANewJob(t *testing.T) {
 	server := startServer(t)
 	first := server.createRecruiter().withHeader("Idempotency-Key", "key-1").publishJob()

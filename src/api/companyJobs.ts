@@ -6,10 +6,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { readData, useApi } from './client';
+import { type ApiClient, readData, useApi } from './client';
 import { companyKey } from './company';
 import { cursorPagingOptions, persistedQueryOptions } from './queryClient';
-import type { Job, JobInput } from './schema';
+import type { Job, JobInput, JobPatch } from './schema';
 import { talentKey } from './talent';
 
 const companyJobsKey = ['companyJobs'] as const;
@@ -33,6 +33,11 @@ export function useCompanyJobs() {
     queryFn: ({ pageParam: cursor }) =>
       readData(api.GET('/company/jobs', { params: { query: { cursor } } })),
   });
+}
+
+/** Returns the jobs on the pages that the dashboard has loaded. */
+export function useListedJobs(): Job[] {
+  return useCompanyJobs().data?.pages.flatMap(page => page.items) ?? [];
 }
 
 /** Loads every page, for choosing one of the open jobs. */
@@ -71,6 +76,26 @@ interface SaveJobRequest {
   body: JobInput;
   /** Requests with the same key create one job. */
   idempotencyKey?: string;
+  /** Set when an earlier request had idempotencyKey, and so may have created the job with other values. */
+  isRetry?: boolean;
+}
+
+function updateJob(api: ApiClient, id: string, body: JobPatch): Promise<Job> {
+  return readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }));
+}
+
+async function createJob(
+  api: ApiClient,
+  { body, idempotencyKey, isRetry }: SaveJobRequest,
+): Promise<Job> {
+  const header = { 'Idempotency-Key': idempotencyKey };
+  const job = await readData(api.POST('/jobs', { params: { header }, body }));
+  if (!isRetry) {
+    return job;
+  }
+  // The server ignores the body of a repeated key, and an open job cannot return to draft.
+  const status = job.status === 'open' ? 'open' : body.status;
+  return updateJob(api, job.id, { ...body, status });
 }
 
 /** Updates the job with that id, or creates a job when id is undefined. */
@@ -78,15 +103,8 @@ export function useSaveCompanyJob(id?: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ body, idempotencyKey }: SaveJobRequest) =>
-      id
-        ? readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }))
-        : readData(
-            api.POST('/jobs', {
-              params: { header: { 'Idempotency-Key': idempotencyKey } },
-              body,
-            }),
-          ),
+    mutationFn: (request: SaveJobRequest) =>
+      id ? updateJob(api, id, request.body) : createJob(api, request),
     onSuccess(job) {
       queryClient.setQueryData(getJobKey(job.id), job);
       // Matches in talent search are computed from the job.
@@ -100,11 +118,7 @@ export function useCloseJob(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
-      api.PATCH('/jobs/{id}', {
-        params: { path: { id } },
-        body: { status: 'closed' },
-      }),
+    mutationFn: () => updateJob(api, id, { status: 'closed' }),
     onSettled() {
       invalidateCompanyJobs(queryClient);
       queryClient.invalidateQueries({ queryKey: ['applicants'] });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -172,8 +173,25 @@ test('a pin that cannot be named keeps its position without the old label', asyn
   expect(onChange).toHaveBeenLastCalledWith({
     lat: baner.lat,
     lng: baner.lng,
-    label: 'Pinned location',
+    label: '',
   });
+});
+
+test('a pin that was set offline is named when the connection returns', async () => {
+  const { dragMapTo } = renderPicker({
+    initialValue: kothrud,
+    routes: {
+      'GET /places/reverse': jest
+        .fn(() => baner)
+        .mockRejectedValueOnce(new Error('network failure')),
+    },
+  });
+  await dragMapTo(baner);
+  await screen.findByText('Pinned location');
+
+  act(() => onlineManager.setOnline(true));
+
+  expect(await screen.findByText(baner.label)).toBeOnTheScreen();
 });
 
 test('a pin moved outside India returns to its last place', async () => {

@@ -89,7 +89,7 @@ export function LocationPicker({
                   <Text aria-live="polite" variant="label">
                     {picker.status === 'naming'
                       ? t('pickers:location.naming')
-                      : value.label}
+                      : value.label || t('pickers:location.unnamed')}
                   </Text>
                   <Text variant="meta" color="textSecondary">
                     {t('pickers:location.moveHint')}

@@ -1,22 +1,15 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useIsOnline } from '../api/connection';
 import { hasErrorCode } from '../api/errors';
 import { useReversePlace } from '../api/places';
 import type { Place } from '../api/schema';
 import { useServices } from '../context/ServicesContext';
-import { i18n } from '../i18n';
 import type { Position } from '../utils/geo';
 
 export interface PickedLocation extends Position {
+  /** Empty until the position is named. The server names a location that is saved without a label. */
   label: string;
-}
-
-/** Returns undefined for a location that could not be named, so that the server names it. */
-export function getLabelToSave(location: PickedLocation): string | undefined {
-  return location.label === i18n.t('pickers:location.unnamed')
-    ? undefined
-    : location.label;
 }
 
 export type LocationStatus =
@@ -30,12 +23,15 @@ export type LocationStatus =
   | 'timed_out'
   | 'outside_india';
 
+function toUnnamedLocation({ lat, lng }: Position): PickedLocation {
+  return { lat, lng, label: '' };
+}
+
 /** The three ways to change a location. A result that arrives after a newer action is dropped. */
 export function useLocationPicker(
   value: PickedLocation | undefined,
   onChange: (location: PickedLocation) => void,
 ) {
-  const { t } = useTranslation();
   const { permissions, location } = useServices();
   const reversePlace = useReversePlace();
   const [status, setStatus] = useState<LocationStatus>('idle');
@@ -48,11 +44,7 @@ export function useLocationPicker(
     return () => actionId === latestActionId.current;
   }
 
-  function labelAsUnnamed({ lat, lng }: Position): PickedLocation {
-    return { lat, lng, label: t('pickers:location.unnamed') };
-  }
-
-  /** Returns undefined for a position outside India. After any other failure, the position gets a generic label. */
+  /** Returns undefined for a position outside India. After any other failure, the position stays unnamed. */
   async function namePosition(position: Position) {
     try {
       const { lat, lng, label } = await reversePlace.mutateAsync(position);
@@ -60,7 +52,7 @@ export function useLocationPicker(
     } catch (error) {
       return hasErrorCode(error, 'outside_india')
         ? undefined
-        : labelAsUnnamed(position);
+        : toUnnamedLocation(position);
     }
   }
 
@@ -93,7 +85,7 @@ export function useLocationPicker(
   async function movePin(position: Position) {
     const isLatest = startAction('naming');
     // The position counts at once, so a save that precedes the label still stores the right spot.
-    onChange(labelAsUnnamed(position));
+    onChange(toUnnamedLocation(position));
     const namedLocation = await namePosition(position);
     if (!isLatest()) {
       return;
@@ -109,6 +101,20 @@ export function useLocationPicker(
     startAction(is_city_fallback ? 'city_fallback' : 'idle');
     onChange({ lat, lng, label });
   }
+
+  // A pin that was set offline is named when the connection returns, or when a stored form restores it.
+  const isOnline = useIsOnline();
+  const hasValue = value !== undefined;
+  const retryNaming = useEffectEvent(() => {
+    if (value?.label === '' && status === 'idle') {
+      movePin(value);
+    }
+  });
+  useEffect(() => {
+    if (isOnline && hasValue) {
+      retryNaming();
+    }
+  }, [isOnline, hasValue]);
 
   return { status, locateDevice, movePin, selectPlace };
 }

@@ -116,7 +116,7 @@ func (a *App) buildServices(ctx context.Context, adapters Adapters) error {
 		Profiles:      &profile.Service{DB: db, Clock: appClock, Gazetteer: places, Referrals: referrals, Mail: mailer},
 		Feed:          &feed.Service{DB: db, Clock: appClock, Index: index, PublicURL: a.Config.PublicURL},
 		Talent:        &talent.Service{DB: db, Index: index},
-		Companies:     &company.Service{DB: db, Clock: appClock},
+		Companies:     &company.Service{DB: db, Clock: appClock, Gazetteer: places},
 		Jobs:          &job.Service{DB: db, Clock: appClock, Gazetteer: places},
 		Applications:  &application.Service{DB: db, Clock: appClock},
 		Invites:       &invite.Service{DB: db, Clock: appClock},

@@ -11,6 +11,7 @@ import (
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/clock"
 	"aaspaas/internal/database"
+	"aaspaas/internal/gazetteer"
 	"aaspaas/internal/ranking"
 	"aaspaas/internal/store"
 )
@@ -20,8 +21,9 @@ var ErrSuspended = apperr.Forbidden("company_suspended")
 
 // Service holds the dependencies of the package.
 type Service struct {
-	DB    *database.DB
-	Clock clock.Clock
+	DB        *database.DB
+	Clock     clock.Clock
+	Gazetteer *gazetteer.Gazetteer
 }
 
 // Company is a company with the name of the recruiter who reads it.

@@ -24,7 +24,7 @@ type Details struct {
 
 // Create makes userID the recruiter of a new, pending company.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, typed Details) (Overview, error) {
-	details, err := parseDetails(typed)
+	details, err := s.parseDetails(typed)
 	if err != nil {
 		return Overview{}, err
 	}
@@ -49,7 +49,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, typed Details) (
 
 // Update replaces the details and resubmits a returned company. A new name or GSTIN needs a new verification.
 func (s *Service) Update(ctx context.Context, userID uuid.UUID, typed Details) (Overview, error) {
-	details, err := parseDetails(typed)
+	details, err := s.parseDetails(typed)
 	if err != nil {
 		return Overview{}, err
 	}
@@ -92,7 +92,8 @@ func lockForRecruiter(ctx context.Context, tx *store.Queries, userID uuid.UUID) 
 	return tx.GetCompanyForUpdate(ctx, company.ID)
 }
 
-func parseDetails(typed Details) (details Details, err error) {
+// parseDetails labels an office that came without a label.
+func (s *Service) parseDetails(typed Details) (details Details, err error) {
 	if details.Name, err = textinput.ParseRequiredLine(typed.Name, "name"); err != nil {
 		return Details{}, err
 	}
@@ -102,8 +103,8 @@ func parseDetails(typed Details) (details Details, err error) {
 	if details.Office, err = geo.NewPoint(typed.Office.Lat, typed.Office.Lng, "office_lat"); err != nil {
 		return Details{}, err
 	}
-	if details.OfficeLabel, err = textinput.ParseRequiredLine(typed.OfficeLabel, "office_label"); err != nil {
-		return Details{}, err
+	if details.OfficeLabel = textinput.CleanLine(typed.OfficeLabel); details.OfficeLabel == "" {
+		details.OfficeLabel = s.Gazetteer.Reverse(details.Office).Label
 	}
 	if details.RecruiterName, err = textinput.ParseRequiredLine(typed.RecruiterName, "recruiter_name"); err != nil {
 		return Details{}, err

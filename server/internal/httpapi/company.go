@@ -50,7 +50,7 @@ func toCompanyDetails(input api.CompanyInput) company.Details {
 		Name:          input.Name,
 		GSTIN:         valueOr(input.GSTIN, ""),
 		Office:        geo.Point{Lat: input.OfficeLat, Lng: input.OfficeLng},
-		OfficeLabel:   input.OfficeLabel,
+		OfficeLabel:   valueOr(input.OfficeLabel, ""),
 		RecruiterName: input.RecruiterName,
 	}
 }

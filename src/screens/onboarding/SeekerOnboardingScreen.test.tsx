@@ -225,7 +225,7 @@ test('shows no step until the draft has been read', async () => {
 
 test('a home that was pinned offline is left for the server to name', async () => {
   const { requests } = renderStep('travel', {
-    values: { home: { ...filledValues.home, label: 'Pinned location' } },
+    values: { home: { ...filledValues.home, label: '' } },
   });
 
   await pressControl('Show 30 jobs');

@@ -26,7 +26,7 @@ export function JobPreview({
       <JobCard
         job={{
           ...job,
-          location_label: job.location_label ?? t('pickers:location.unnamed'),
+          location_label: job.location_label || t('pickers:location.unnamed'),
           title: job.title.trim() || t('employer:form.title'),
           company: { ...company, is_verified: company.status === 'verified' },
         }}

@@ -23,9 +23,20 @@ async function openJobForm(action) {
   await screen.findByLabelText('Job title');
 }
 
-/** Publishes a duplicate whose request fails. */
+/** The answers to a retry whose first request has published job-2. */
+const retryRoutes = {
+  'POST /jobs': () => buildCompanyJob({ id: 'job-2' }),
+  'PATCH /jobs/job-2': echoJob,
+};
+
+/** Publishes a duplicate whose first request fails. */
 async function failToPublish() {
-  const app = renderEmployerApp({ 'POST /jobs': refuse(504, 'Try again.') });
+  const app = renderEmployerApp({
+    ...retryRoutes,
+    'POST /jobs': jest
+      .fn(retryRoutes['POST /jobs'])
+      .mockImplementationOnce(refuse(504, 'Try again.')),
+  });
   await openJobForm(/Duplicate job/);
   await pressControl('Publish');
   await screen.findByText('Try again.');
@@ -129,10 +140,9 @@ test('a saved job leaves no stored values', async () => {
 test('publishing again after a restart repeats the idempotency key', async () => {
   const { requests, services } = await failToPublish();
   screen.unmount();
-  const restartedApp = renderEmployerApp(
-    { 'POST /jobs': echoJob },
-    { services: { storage: services.storage } },
-  );
+  const restartedApp = renderEmployerApp(retryRoutes, {
+    services: { storage: services.storage },
+  });
   await openJobForm(/Duplicate job/);
 
   await pressControl('Publish');
@@ -143,15 +153,56 @@ test('publishing again after a restart repeats the idempotency key', async () =>
   expect(listIdempotencyKeys(restartedApp.requests)).toEqual([firstKey]);
 });
 
-test('a job that changed after a failed request gets a new idempotency key', async () => {
+test('a job that changed after a failed request keeps its idempotency key', async () => {
   const { requests } = await failToPublish();
   await fillField('Job title', 'Cashier');
 
   await pressControl('Publish');
 
-  await waitFor(() =>
-    expect(new Set(listIdempotencyKeys(requests)).size).toBe(2),
+  await screen.findByText('Job published');
+  const [firstKey, secondKey] = listIdempotencyKeys(requests);
+  expect(secondKey).toBe(firstKey);
+});
+
+test('a retry saves the latest values in the job that the failed request created', async () => {
+  const { requests } = await failToPublish();
+  await fillField('Job title', 'Cashier');
+
+  await pressControl('Publish');
+
+  await screen.findByText('Job published');
+  expect(listBodies(requests, 'PATCH /jobs/job-2')).toMatchObject([
+    { title: 'Cashier' },
+  ]);
+});
+
+test('Save draft leaves open a job that the failed request published', async () => {
+  const { requests } = await failToPublish();
+
+  await pressControl('Save draft');
+
+  await screen.findByText('Job published');
+  expect(listBodies(requests, 'PATCH /jobs/job-2')).toMatchObject([
+    { status: 'open' },
+  ]);
+});
+
+test('stored values whose job is on the dashboard are discarded', async () => {
+  const values = { title: 'Cashier', idempotencyKey: 'key-1' };
+  const { services } = renderEmployerApp(
+    {
+      'GET /company/jobs': buildPage([
+        buildCompanyJob({ idempotency_key: 'key-1' }),
+      ]),
+    },
+    { storedItems: { 'account:jobForm:post:new': JSON.stringify(values) } },
   );
+
+  await pressControl('Post job');
+  await advanceTime();
+
+  expect(screen.getByLabelText('Job title')).toHaveDisplayValue('');
+  expect(await services.storage.getItem('account:jobForm:post:new')).toBeNull();
 });
 
 test('a duplicate moves to a known branch with one tap', async () => {
@@ -176,7 +227,6 @@ test('a duplicate moves to a known branch with one tap', async () => {
 
 test.each([
   ['Staff discount', 'Staff discount'],
-
   ['PAID LEAVE', 'paid_leave'],
 ])('the typed perk %s is saved as %s', async (text, expectedPerk) => {
   const { requests } = renderEmployerApp({ 'PATCH /jobs/job-1': echoJob });

@@ -3,14 +3,13 @@ import type { Control } from 'react-hook-form';
 import { limits } from '../../../api/limits';
 import type { Company, Job, JobInput, JobType } from '../../../api/schema';
 import type { PickedLocation } from '../../../components/LocationPicker';
-import { getLabelToSave } from '../../../components/useLocationPicker';
 import { toLatinDigits } from '../../../utils/digits';
 import { formatNumber } from '../../../utils/format';
 import { parseRupees } from '../../../utils/parseRupees';
 import { getOffice, getWorkplace } from '../shared/locations';
 
 /** Typed numbers stay text until the form is submitted. */
-interface JobValues {
+export interface JobValues {
   title: string;
   description: string;
   skills: string[];
@@ -23,8 +22,8 @@ interface JobValues {
   perks: string[];
   /** Typed but not yet added. It is saved with the other perks. */
   customPerk: string;
-  /** The last request to create the job. It is stored with the other values, so that a retry after a restart has the same key. */
-  lastRequest?: { bodyJson: string; idempotencyKey: string };
+  /** Set by the first request to create the job. It is stored with the other values, so that a retry after a restart repeats it. */
+  idempotencyKey?: string;
 }
 
 export interface JobFieldsProps {
@@ -62,7 +61,7 @@ export function parseOpenings(text: string): number | undefined {
 export function toJobInput({
   workplace,
   customPerk,
-  lastRequest: _lastRequest,
+  idempotencyKey: _idempotencyKey,
   ...values
 }: JobValues) {
   const salaryMin = parseRupees(values.salary_min).amount ?? 0;
@@ -74,6 +73,6 @@ export function toJobInput({
     perks: [...new Set([...values.perks, customPerk.trim()])].filter(Boolean),
     lat: workplace.lat,
     lng: workplace.lng,
-    location_label: getLabelToSave(workplace),
+    location_label: workplace.label,
   } satisfies JobInput;
 }

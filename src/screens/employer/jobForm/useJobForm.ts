@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveCompanyJob } from '../../../api/companyJobs';
-import type { Company, Job, JobInput } from '../../../api/schema';
+import type { Company, Job } from '../../../api/schema';
 import { generateIdempotencyKey } from '../../../api/useIdempotencyKeys';
 import { useToast } from '../../../context/ToastContext';
 import { setServerError } from '../../../utils/setServerError';
-import { useFormDraft } from '../../../utils/useFormDraft';
 import { toJobInput, toJobValues } from './jobValues';
+import { useJobDraft } from './useJobDraft';
 
 export interface JobFormProps {
   company: Company;
@@ -23,7 +23,7 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
   const navigation = useNavigation();
   const toast = useToast();
   const form = useForm({ defaultValues: toJobValues(company, source) });
-  const draft = useFormDraft(`jobForm:${mode}:${source?.id ?? 'new'}`, form);
+  const draft = useJobDraft(`jobForm:${mode}:${source?.id ?? 'new'}`, form);
   const editedJob = mode === 'edit' ? source : undefined;
   const saveJob = useSaveCompanyJob(editedJob?.id);
   const isPublished = editedJob?.status === 'open';
@@ -51,24 +51,20 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
       : t('employer:form.publishedHidden');
   }
 
-  /** The server ignores the body of a repeated key, so only an equal body reuses one. */
-  function assignIdempotencyKey(body: JobInput): string {
-    const bodyJson = JSON.stringify(body);
-    const { lastRequest } = form.getValues();
-    const idempotencyKey =
-      lastRequest?.bodyJson === bodyJson
-        ? lastRequest.idempotencyKey
-        : generateIdempotencyKey();
-    form.setValue('lastRequest', { bodyJson, idempotencyKey });
-    return idempotencyKey;
+  function assignIdempotencyKey() {
+    const earlierKey = form.getValues('idempotencyKey');
+    const idempotencyKey = earlierKey ?? generateIdempotencyKey();
+    form.setValue('idempotencyKey', idempotencyKey);
+    return { idempotencyKey, isRetry: earlierKey !== undefined };
   }
 
   // The user may leave during the request. Unlike the callbacks of mutate, this still removes the stored values.
   async function sendJob(status: 'draft' | 'open') {
     try {
       const body = { ...toJobInput(form.getValues()), status };
-      const idempotencyKey = editedJob ? undefined : assignIdempotencyKey(body);
-      const job = await saveJob.mutateAsync({ body, idempotencyKey });
+      const job = await saveJob.mutateAsync(
+        editedJob ? { body } : { body, ...assignIdempotencyKey() },
+      );
       draft.finishDraft();
       toast.showSuccess(getSuccessMessage(job));
     } catch (error) {

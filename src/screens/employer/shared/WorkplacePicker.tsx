@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCompanyJobs } from '../../../api/companyJobs';
+import { useListedJobs } from '../../../api/companyJobs';
 import type { Company } from '../../../api/schema';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
@@ -24,7 +24,7 @@ interface WorkplacePickerProps {
 
 /** Returns the office, then the other localities where company has jobs. */
 function useKnownWorkplaces(company: Company): PickedLocation[] {
-  const jobs = useCompanyJobs().data?.pages.flatMap(page => page.items) ?? [];
+  const jobs = useListedJobs();
   return [getOffice(company), ...jobs.map(getWorkplace)]
     .filter(
       (location, index, all) =>

@@ -50,7 +50,8 @@ export function SearchCriteriaCard({
               ? t('hiring:talent.aroundOffice', { radiusKm })
               : t('hiring:talent.aroundLocality', {
                   radiusKm,
-                  locality: getLocality(center.label),
+                  locality:
+                    getLocality(center.label) || t('pickers:location.unnamed'),
                 })}
           </Text>
           <Button

@@ -6,7 +6,6 @@ import type {
   TravelMode,
 } from '../../../api/schema';
 import type { PickedLocation } from '../../../components/LocationPicker';
-import { getLabelToSave } from '../../../components/useLocationPicker';
 import { formatNumber } from '../../../utils/format';
 import { parseRupees } from '../../../utils/parseRupees';
 
@@ -71,7 +70,7 @@ export function toProfileInput({
     expected_salary: parseRupees(expected_salary).amount!,
     home_lat: home?.lat,
     home_lng: home?.lng,
-    home_label: home ? getLabelToSave(home) : undefined,
+    home_label: home?.label || undefined,
     referrer_code: referrer_code.trim() || undefined,
   };
 }
