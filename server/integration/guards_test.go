@@ -72,6 +72,18 @@ func TestRequestsPastTheUserLimitAreRefused(t *testing.T) {
 	user.get("/account").expectRefusal(429, "too_many_requests")
 }
 
+func TestRevokedTokenCannotUseUpTheUserLimit(t *testing.T) {
+	server := startServer(t, map[string]string{"REQUESTS_PER_USER_PER_MINUTE": "3"})
+	revoked, active := server.signIn(testPhone), server.signIn(testPhone)
+	revoked.post("/auth/sign-out", nil).expectStatus(204)
+
+	for range 5 {
+		revoked.get("/account").expectRefusal(401, "session_invalid")
+	}
+
+	active.get("/account").expectStatus(200)
+}
+
 func TestPublicRequestsPastTheAddressLimitAreRefused(t *testing.T) {
 	anonymous := startServer(t, map[string]string{"REQUESTS_PER_ADDRESS_PER_MINUTE": "1"}).newAnonymousClient()
 	anonymous.get("/skills").expectStatus(200)

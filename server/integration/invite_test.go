@@ -70,6 +70,16 @@ func TestInviteToAClosedJobIsNotListed(t *testing.T) {
 	expectEqual(t, fixture.seeker.listInvites(), api.InvitePage{Items: []api.Invite{}})
 }
 
+func TestClosedJobStaysReadableOnlyForTheInvitedSeeker(t *testing.T) {
+	fixture := startInvite(t)
+	jobID := fixture.invite.JobID
+
+	fixture.recruiter.closeJob(jobID)
+
+	expectEqual(t, fixture.seeker.getJobDetail(jobID).Card.Status, api.JobStatusClosed)
+	fixture.seeker.server.createSeeker().get("/jobs/"+jobID.String()).expectRefusal(404, "job_not_found")
+}
+
 func TestInviteRefusals(t *testing.T) {
 	server := startServer(t)
 	recruiter, pending := server.createRecruiter(), server.createPendingRecruiter()

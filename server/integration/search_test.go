@@ -91,6 +91,17 @@ func TestSearchShowsJobOnlyWhileCompanyIsVerified(t *testing.T) {
 	expectCards(t, seeker.searchJobs("").Items)
 }
 
+func TestSearchShowsANewLogoAtOnce(t *testing.T) {
+	server := startServer(t)
+	recruiter, seeker := server.createRecruiter(), server.createSeeker()
+	recruiter.publishJob()
+	seeker.searchJobs("")
+
+	company := decode[api.Company](recruiter.uploadImage("/company/logo", buildPNG(t, 64, 64)), 200)
+
+	expectEqual(t, seeker.searchJobs("").Items[0].Company.LogoURL, company.LogoURL)
+}
+
 func TestSearchRanksBetterRatedCompanyFirst(t *testing.T) {
 	server := startServer(t)
 	lowRecruiter, highRecruiter := server.createRecruiter(), server.createRecruiter()

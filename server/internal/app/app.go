@@ -104,13 +104,17 @@ func (a *App) buildServices(ctx context.Context, adapters Adapters) error {
 	if err != nil {
 		return err
 	}
+	authService, err := auth.NewService(db, appClock, adapters.SmsSender, []byte(a.Config.TokenKey))
+	if err != nil {
+		return err
+	}
 	referrals := &referral.Service{DB: db, Clock: appClock, DataKey: dataKey}
 	mailer := &mail.Service{DB: db, Clock: appClock, Sender: adapters.MailSender, PublicURL: a.Config.PublicURL}
 	a.Services = &httpapi.Server{
 		Config:        a.Config,
 		DB:            db,
 		Limiter:       ratelimit.New(a.Redis, a.Config.RedisNamespace),
-		Auth:          &auth.Service{DB: db, Clock: appClock, SmsSender: adapters.SmsSender, TokenKey: []byte(a.Config.TokenKey)},
+		Auth:          authService,
 		Gazetteer:     places,
 		Tiles:         tiles,
 		Profiles:      &profile.Service{DB: db, Clock: appClock, Gazetteer: places, Referrals: referrals, Mail: mailer},

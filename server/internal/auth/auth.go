@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/clock"
@@ -24,6 +25,19 @@ type Service struct {
 	Clock     clock.Clock
 	SmsSender SmsSender
 	TokenKey  []byte
+	// revokedSessions keeps a revoked token from using up the request rate of its user.
+	revokedSessions *lru.Cache[uuid.UUID, struct{}]
+}
+
+const maxRevokedSessionCount = 10_000
+
+// NewService returns a service that signs tokens with tokenKey.
+func NewService(db *database.DB, appClock clock.Clock, smsSender SmsSender, tokenKey []byte) (*Service, error) {
+	revokedSessions, err := lru.New[uuid.UUID, struct{}](maxRevokedSessionCount)
+	if err != nil {
+		return nil, fmt.Errorf("create cache of revoked sessions: %w", err)
+	}
+	return &Service{DB: db, Clock: appClock, SmsSender: smsSender, TokenKey: tokenKey, revokedSessions: revokedSessions}, nil
 }
 
 // Account is a user that has not been deleted.

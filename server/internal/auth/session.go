@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
 	"aaspaas/internal/apperr"
@@ -29,9 +28,8 @@ type Session struct {
 
 // Caller is the user behind a valid token. Role is empty until the user chooses one.
 type Caller struct {
-	UserID    uuid.UUID
-	SessionID uuid.UUID
-	Role      store.UserRole
+	Claims
+	Role store.UserRole
 }
 
 // VerifyOtp exchanges a one-time code for a session.
@@ -57,8 +55,7 @@ func (s *Service) CreateSession(ctx context.Context, phone string) (Session, err
 	if err != nil {
 		return Session{}, fmt.Errorf("insert session: %w", err)
 	}
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt)}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.TokenKey)
+	token, err := s.signToken(Claims{UserID: userID, SessionID: sessionID}, expiresAt)
 	if err != nil {
 		return Session{}, fmt.Errorf("sign token: %w", err)
 	}
@@ -66,28 +63,19 @@ func (s *Service) CreateSession(ctx context.Context, phone string) (Session, err
 	return Session{Token: token, Account: account}, err
 }
 
-// Authenticate returns the caller behind token. It refuses an expired, revoked or forged token.
-func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error) {
-	var claims jwt.RegisteredClaims
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.TokenKey, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.Clock.Now))
-	if err != nil {
-		return Caller{}, errSessionInvalid
-	}
-	sessionID, err := uuid.Parse(claims.ID)
-	if err != nil {
-		return Caller{}, errSessionInvalid
-	}
-	user, err := s.DB.GetSessionUser(ctx, sessionID)
+// Authenticate returns the caller behind claims, or refuses a revoked session.
+func (s *Service) Authenticate(ctx context.Context, claims Claims) (Caller, error) {
+	role, err := s.DB.GetSessionRole(ctx, claims.SessionID)
 	if database.IsNotFound(err) {
+		s.revokedSessions.Add(claims.SessionID, struct{}{})
 		return Caller{}, errSessionInvalid
 	}
 	if err != nil {
 		return Caller{}, fmt.Errorf("read session: %w", err)
 	}
-	caller := Caller{UserID: user.ID, SessionID: sessionID}
-	if user.Role != nil {
-		caller.Role = *user.Role
+	caller := Caller{Claims: claims}
+	if role != nil {
+		caller.Role = *role
 	}
 	return caller, nil
 }

@@ -39,12 +39,12 @@ func (s *Service) GetDetail(ctx context.Context, seekerID, jobID uuid.UUID) (Det
 
 // ListDetails is ListCards for details.
 func (s *Service) ListDetails(ctx context.Context, seekerID uuid.UUID, jobIDs []uuid.UUID) ([]Detail, error) {
-	request, err := s.prepareRequest(ctx, seekerID, jobIDs)
+	request, err := s.prepareRequest(ctx, seekerID)
 	if err != nil {
 		return nil, err
 	}
 	request.includesDescription = true
-	cards, err := s.readCards(ctx, request)
+	cards, err := s.readCards(ctx, request, jobIDs)
 	details := make([]Detail, len(cards))
 	for index, card := range cards {
 		details[index] = s.buildDetail(card, &request.seeker)
@@ -61,7 +61,7 @@ func (s *Service) buildDetail(card Card, seeker *profile.Profile) Detail {
 	}
 	detail.MatchedSkills, detail.MissingSkills = skill.Split(card.Skills, seeker.Skills)
 	if card.Distance != nil {
-		detail.Points = new(ranking.ExplainScore(card.MatchPct, card.Feedback, *card.Distance, seeker.RadiusKm))
+		detail.Points = new(ranking.ExplainScore(card.MatchPct, card.Company.Feedback, *card.Distance, seeker.RadiusKm))
 		detail.Month = new(commute.EstimateMonth(*card.Trip, seeker.CurrentCommuteMinutes))
 	}
 	return detail

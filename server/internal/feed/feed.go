@@ -42,23 +42,25 @@ type CardPage struct {
 }
 
 // Search returns one page of the jobs that meet criteria, with distances from its centre.
-func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, request paging.Request) (CardPage, error) {
-	seeker, err := profile.Get(ctx, s.DB.Queries, seekerID)
+func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, pageRequest paging.Request) (CardPage, error) {
+	request, err := s.prepareRequest(ctx, seekerID)
 	if err != nil {
 		return CardPage{}, err
 	}
+	seeker := request.seeker
 	filter, err := criteria.toFilter(seeker.Home(), seeker.RadiusKm)
 	if err != nil {
 		return CardPage{}, err
 	}
-	page, err := s.Index.SearchJobs(ctx, search.JobQuery{
-		Filter: filter, Sort: sort, Page: request,
+	page, err := request.view.SearchJobs(search.JobQuery{
+		Filter: filter, Sort: sort, Page: pageRequest,
 		Seeker: search.Seeker{Skills: seeker.Skills, ExperienceYears: seeker.ExperienceYears, ExpectedSalary: seeker.ExpectedSalary},
 	})
 	if err != nil {
 		return CardPage{}, err
 	}
-	cards, err := s.readCards(ctx, cardRequest{seeker: seeker, origin: &filter.Circle.Centre, jobIDs: page.IDs})
+	request.origin = &filter.Circle.Centre
+	cards, err := s.readCards(ctx, request, page.IDs)
 	return CardPage{Page: paging.Page[Card]{Items: cards, NextCursor: page.NextCursor}, TotalCount: page.TotalCount}, err
 }
 
@@ -69,7 +71,11 @@ func (s *Service) CountByRadius(ctx context.Context, seekerID uuid.UUID, criteri
 	if err != nil {
 		return search.Histogram{}, err
 	}
-	return s.Index.CountJobsByRadius(ctx, filter)
+	view, err := s.Index.Sync(ctx)
+	if err != nil {
+		return search.Histogram{}, err
+	}
+	return view.CountJobsByRadius(filter), nil
 }
 
 // ListClusters groups the jobs that meet criteria into map pins. viewport may be nil.
@@ -78,7 +84,11 @@ func (s *Service) ListClusters(ctx context.Context, seekerID uuid.UUID, criteria
 	if err != nil {
 		return nil, err
 	}
-	return s.Index.ClusterJobs(ctx, filter, zoom, viewport)
+	view, err := s.Index.Sync(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return view.ClusterJobs(filter, zoom, viewport), nil
 }
 
 // resolveFilter reads the profile only for a missing default, because onboarding counts jobs before one exists.

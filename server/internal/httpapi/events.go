@@ -58,7 +58,7 @@ func (e eventStream) VisitStreamEventsResponse(w http.ResponseWriter) error {
 	}
 	defer hub.Unsubscribe(subscription)
 	// A sign-out between admission and subscription would have signalled nobody.
-	if _, err := e.server.Auth.Authenticate(ctx, readToken(e.request)); err != nil {
+	if _, err := e.server.Auth.Authenticate(ctx, getCaller(ctx).Claims); err != nil {
 		return err
 	}
 	// Upgrade writes its own refusal.

@@ -43,11 +43,11 @@ func toJobCard(card feed.Card) api.JobCard {
 		Title: card.Title,
 		Company: api.CompanySummary{
 			ID:            card.CompanyID,
-			Name:          card.CompanyName,
-			LogoURL:       toUploadURL(card.CompanyLogoID),
-			IsVerified:    card.IsCompanyVerified,
-			FeedbackScore: card.Feedback.Mean(),
-			FeedbackCount: card.Feedback.RatingCount,
+			Name:          card.Company.Name,
+			LogoURL:       toUploadURL(card.Company.LogoID),
+			IsVerified:    card.Company.IsVerified,
+			FeedbackScore: card.Company.Feedback.Mean(),
+			FeedbackCount: card.Company.Feedback.RatingCount,
 		},
 		Status:        api.JobStatusClosed,
 		JobType:       api.JobType(card.JobType),
@@ -63,7 +63,7 @@ func toJobCard(card feed.Card) api.JobCard {
 		IsSaved:       card.IsSaved,
 		HasApplied:    card.ApplicationID != nil,
 	}
-	if card.IsOpen {
+	if card.IsOpen() {
 		converted.Status = api.JobStatusOpen
 	}
 	if card.Trip != nil {

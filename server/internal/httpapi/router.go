@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 	"strings"
@@ -9,6 +10,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-redis/redis_rate/v10"
 	"github.com/gorilla/websocket"
+	"golang.org/x/sync/errgroup"
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/auth"
@@ -51,7 +53,7 @@ func (s *Server) admitRequest(r *http.Request, access string) (context.Context, 
 	if access == "public" {
 		return ctx, s.CheckAddressRate(ctx)
 	}
-	caller, err := s.Auth.Authenticate(ctx, readToken(r))
+	caller, err := s.admitUser(ctx, readToken(r))
 	switch {
 	case err != nil:
 		return nil, err
@@ -60,8 +62,21 @@ func (s *Server) admitRequest(r *http.Request, access string) (context.Context, 
 	case access == "employer" && caller.Role != store.UserRoleEmployer:
 		return nil, apperr.Forbidden("employers_only")
 	}
-	limit := redis_rate.PerMinute(s.Config.RequestsPerUserPerMinute)
-	return context.WithValue(ctx, callerKey{}, caller), s.Limiter.Check(ctx, "user:"+caller.UserID.String(), limit)
+	return context.WithValue(ctx, callerKey{}, caller), nil
+}
+
+// admitUser checks the request rate in Redis while it reads the session from PostgreSQL.
+func (s *Server) admitUser(ctx context.Context, token string) (auth.Caller, error) {
+	claims, err := s.Auth.ParseToken(token)
+	if err != nil {
+		return auth.Caller{}, err
+	}
+	var rateCheck errgroup.Group
+	rateCheck.Go(func() error {
+		return s.Limiter.Check(ctx, "user:"+claims.UserID.String(), redis_rate.PerMinute(s.Config.RequestsPerUserPerMinute))
+	})
+	caller, err := s.Auth.Authenticate(ctx, claims)
+	return caller, cmp.Or(err, rateCheck.Wait())
 }
 
 // readToken also accepts the subprotocols "bearer" and the token, because a WebSocket client cannot always set a header.

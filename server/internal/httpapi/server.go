@@ -3,6 +3,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"net/http"
 
@@ -79,7 +80,11 @@ func NewHandler(server *Server, mux *http.ServeMux) (http.Handler, error) {
 	return server.AddMiddleware(mux), nil
 }
 
+// compressResponses uses the fastest gzip level, because the default takes a tenth of the time of a search.
+// NewWrapper fails only on an invalid option.
+var compressResponses, _ = gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
+
 // AddMiddleware wraps mux in what every listener needs: compression, request context, telemetry and panic recovery.
 func (s *Server) AddMiddleware(mux http.Handler) http.Handler {
-	return gzhttp.GzipHandler(s.addRequestContext(telemetry.Observe(recoverPanics(mux))))
+	return compressResponses(s.addRequestContext(telemetry.Observe(recoverPanics(mux))))
 }

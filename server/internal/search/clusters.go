@@ -2,7 +2,6 @@ package search
 
 import (
 	"cmp"
-	"context"
 	"math"
 	"slices"
 
@@ -36,7 +35,7 @@ type Cluster struct {
 
 // ClusterJobs groups all jobs that pass filter into pins that do not overlap at zoom.
 // Jobs outside viewport, which may be nil, are grouped coarsely.
-func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, viewport *geo.Bounds) ([]Cluster, error) {
+func (v View) ClusterJobs(filter JobFilter, zoom int, viewport *geo.Bounds) []Cluster {
 	area := filter.Circle.Bounds()
 	if viewport != nil {
 		area = area.Clamp(geo.Point{Lat: viewport.South, Lng: viewport.West}).Bounds().
@@ -44,14 +43,14 @@ func (i *Index) ClusterJobs(ctx context.Context, filter JobFilter, zoom int, vie
 	}
 	latitude := filter.Circle.Centre.Lat
 	buckets := newBucketGrid(area, measureDp(bucketSizeDp, zoom, latitude))
-	err := i.read(ctx, func(current *content) { current.fillBuckets(filter, buckets) })
+	v.read(func() { v.fillBuckets(filter, buckets) })
 	clusters := mergeOverlapping(buckets.listClusters(), measureDp(pinSpacingDp, zoom, latitude))
 	leastSeparable := measureDp(pinSpacingDp, maxZoom, latitude)
 	for index := range clusters {
 		bounds := clusters[index].Bounds
 		clusters[index].IsSingleSpot = zoom == maxZoom || leastSeparable.measureSquared(bounds.North-bounds.South, bounds.East-bounds.West) < 1
 	}
-	return clusters, err
+	return clusters
 }
 
 func (c *content) fillBuckets(filter JobFilter, buckets *bucketGrid) {

@@ -12,11 +12,18 @@ import (
 // never is the expiry of a company without ratings.
 const never int64 = math.MaxInt64
 
-// company holds what all jobs of a company share, so a suspension or a rating is one write.
-type company struct {
-	feedback   ranking.Feedback
-	name       termID
-	isVerified bool
+// Company holds what all jobs of a company share, so a suspension or a rating is one write.
+type Company struct {
+	Name       string
+	LogoID     *uuid.UUID
+	IsVerified bool
+	Feedback   ranking.Feedback
+}
+
+// companyRow is a Company with what only the index needs.
+type companyRow struct {
+	Company
+	nameTerm termID
 	// expiry is the Unix microsecond at which the oldest rating stops counting.
 	expiry int64
 }
@@ -41,15 +48,13 @@ func (g grade) getBestFeedback() ranking.Feedback {
 	return ranking.Feedback{RatingSum: int(g) * ranking.MinFeedbackCount, RatingCount: 2 * ranking.MinFeedbackCount}
 }
 
-// companyTable stores each field in a slice of its own, so that the one a scan reads stays in the CPU cache.
+// companyTable repeats each field that a scan reads of every job in a slice of its own, which stays in the CPU cache.
 type companyTable struct {
-	indexByID  map[uuid.UUID]int32
-	isVerified []bool
-	grades     []grade
-	names      []termID
-	feedback   []ranking.Feedback
-	expiries   []int64
-	// earliestExpiry is at or before every value in expiries.
+	indexByID map[uuid.UUID]int32
+	rows      []companyRow
+	grades    []grade
+	names     []termID
+	// earliestExpiry is at or before the expiry of every row.
 	earliestExpiry int64
 }
 
@@ -57,22 +62,21 @@ func newCompanyTable() companyTable {
 	return companyTable{indexByID: map[uuid.UUID]int32{}, earliestExpiry: never}
 }
 
-// findOrAdd returns the row of id. A job can be read one sync before its company, which is unverified until then.
-func (t *companyTable) findOrAdd(id uuid.UUID) int32 {
+// findVerified returns the index of a verified company. A job can be read one sync before its company;
+// that company then counts as changed, so the next sync reads the job again.
+func (t *companyTable) findVerified(id uuid.UUID) (index int32, isVerified bool) {
 	index, found := t.indexByID[id]
-	if !found {
-		index = int32(len(t.indexByID))
-		t.indexByID[id] = index
-		t.isVerified, t.grades, t.names = append(t.isVerified, false), append(t.grades, 0), append(t.names, 0)
-		t.feedback, t.expiries = append(t.feedback, ranking.Feedback{}), append(t.expiries, never)
-	}
-	return index
+	return index, found && t.rows[index].IsVerified
 }
 
-func (t *companyTable) put(id uuid.UUID, row company) {
-	index := t.findOrAdd(id)
-	t.isVerified[index], t.grades[index], t.names[index] = row.isVerified, computeGrade(row.feedback), row.name
-	t.feedback[index], t.expiries[index] = row.feedback, row.expiry
+func (t *companyTable) put(id uuid.UUID, row companyRow) {
+	index, found := t.indexByID[id]
+	if !found {
+		index = int32(len(t.rows))
+		t.indexByID[id] = index
+		t.rows, t.grades, t.names = append(t.rows, companyRow{}), append(t.grades, 0), append(t.names, 0)
+	}
+	t.rows[index], t.grades[index], t.names[index] = row, computeGrade(row.Feedback), row.nameTerm
 	t.earliestExpiry = min(t.earliestExpiry, row.expiry)
 }
 
@@ -86,22 +90,20 @@ func (t *companyTable) listExpired(now time.Time) []uuid.UUID {
 	var expiredIDs []uuid.UUID
 	t.earliestExpiry = never
 	for id, index := range t.indexByID {
-		t.earliestExpiry = min(t.earliestExpiry, t.expiries[index])
-		if t.expiries[index] <= now.UnixMicro() {
+		t.earliestExpiry = min(t.earliestExpiry, t.rows[index].expiry)
+		if t.rows[index].expiry <= now.UnixMicro() {
 			expiredIDs = append(expiredIDs, id)
 		}
 	}
 	return expiredIDs
 }
 
-// GetFeedback returns the feedback that the index holds for a company, as of the last query or Sync.
-func (i *Index) GetFeedback(companyID uuid.UUID) ranking.Feedback {
-	current := i.content.Load()
-	current.mutex.RLock()
-	defer current.mutex.RUnlock()
-	index, found := current.companies.indexByID[companyID]
-	if !found {
-		return ranking.Feedback{}
-	}
-	return current.companies.feedback[index]
+// GetCompany returns the zero Company, which is unverified, for one that was created after the sync.
+func (v View) GetCompany(id uuid.UUID) (company Company) {
+	v.read(func() {
+		if index, found := v.companies.indexByID[id]; found {
+			company = v.companies.rows[index].Company
+		}
+	})
+	return company
 }

@@ -41,8 +41,7 @@ func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
 
 // keepMatches applies one test at a time, because a short loop is several times faster than one that holds every test.
 func (m *jobMatcher) keepMatches(source *cell, hits []int) []int {
-	entries, isVerified := source.entries, m.companies.isVerified
-	hits = keepHits(hits, func(index int) bool { return isVerified[entries[index].companyIndex] })
+	entries := source.entries
 	if m.jobTypeBits != 0 {
 		hits = keepHits(hits, func(index int) bool { return entries[index].jobTypeBit&m.jobTypeBits != 0 })
 	}

@@ -90,9 +90,16 @@ func (f *fixture) insertRating(jobID uuid.UUID, rating int) uuid.UUID {
 		SELECT id, (SELECT company_id FROM jobs WHERE id = $1), true, $2, $3 FROM application RETURNING id`, jobID, rating, f.clock.now)
 }
 
+func (f *fixture) syncIndex() View {
+	f.t.Helper()
+	view, err := f.index.Sync(f.t.Context())
+	requireNoError(f.t, err)
+	return view
+}
+
 func (f *fixture) searchKothrud(keywords string) Page {
 	f.t.Helper()
-	page, err := f.index.SearchJobs(f.t.Context(), JobQuery{
+	page, err := f.syncIndex().SearchJobs(JobQuery{
 		Filter: JobFilter{Circle: geo.Circle{Centre: kothrud, RadiusKm: 10}, Keywords: keywords},
 		Sort:   SortBest, Page: paging.Request{Limit: 20},
 	})

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"context"
 	"slices"
 
 	"aaspaas/internal/geo"
@@ -16,9 +15,9 @@ type Histogram struct {
 }
 
 // CountJobsByRadius counts the jobs that pass filter, for every radius up to that of its circle.
-func (i *Index) CountJobsByRadius(ctx context.Context, filter JobFilter) (histogram Histogram, err error) {
-	err = i.read(ctx, func(current *content) { histogram = current.countJobsByRadius(filter) })
-	return histogram, err
+func (v View) CountJobsByRadius(filter JobFilter) (histogram Histogram) {
+	v.read(func() { histogram = v.countJobsByRadius(filter) })
+	return histogram
 }
 
 func (c *content) countJobsByRadius(filter JobFilter) Histogram {

@@ -1,5 +1,5 @@
 // Package search keeps an in-memory index of open jobs and discoverable seekers.
-// Every query first catches up with PostgreSQL, so it reflects each commit made before it began.
+// Queries run on the View that Sync returns, so they reflect each commit made before that call.
 // docs/search.md explains the design.
 package search
 
@@ -15,7 +15,7 @@ import (
 	"aaspaas/internal/clock"
 )
 
-// Index answers radius queries. It is safe for concurrent use.
+// Index follows the database. It is safe for concurrent use.
 type Index struct {
 	pool      *pgxpool.Pool
 	clock     clock.Clock
@@ -53,14 +53,16 @@ func newContent() *content {
 	return &content{jobs: newGrid(), seekers: newGrid(), companies: newCompanyTable(), vocabulary: newVocabulary()}
 }
 
-// read brings the index up to date, then calls run under the read lock.
-func (i *Index) read(ctx context.Context, run func(*content)) error {
-	if err := i.Sync(ctx); err != nil {
-		return fmt.Errorf("sync search index: %w", err)
-	}
-	current := i.content.Load()
-	current.mutex.RLock()
-	defer current.mutex.RUnlock()
-	run(current)
-	return nil
+// View answers radius queries. It holds at least the commits made before the Sync that returned it,
+// so take one for each request.
+type View struct {
+	*content
+	cursorKey []byte
+}
+
+// read calls run under the read lock.
+func (v View) read(run func()) {
+	v.mutex.RLock()
+	defer v.mutex.RUnlock()
+	run()
 }

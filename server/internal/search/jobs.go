@@ -1,7 +1,6 @@
 package search
 
 import (
-	"context"
 	"fmt"
 
 	"aaspaas/internal/paging"
@@ -33,16 +32,16 @@ type JobQuery struct {
 }
 
 // SearchJobs returns a page in the exact order over all jobs that pass the filter.
-func (i *Index) SearchJobs(ctx context.Context, query JobQuery) (Page, error) {
+func (v View) SearchJobs(query JobQuery) (Page, error) {
 	// The radius is part of the score, so a cursor is valid only for the radius that issued it.
-	cursors := pager{secret: i.cursorKey, orderName: fmt.Sprint(query.Sort, query.Filter.Circle.RadiusKm)}
+	cursors := pager{secret: v.cursorKey, orderName: fmt.Sprint(query.Sort, query.Filter.Circle.RadiusKm)}
 	top, err := cursors.startPage(query.Page)
 	if err != nil {
 		return Page{}, err
 	}
 	var totalCount int
-	err = i.read(ctx, func(current *content) { totalCount = current.collectJobs(query, top) })
-	return cursors.finishPage(top, totalCount), err
+	v.read(func() { totalCount = v.collectJobs(query, top) })
+	return cursors.finishPage(top, totalCount), nil
 }
 
 // collectJobs offers the jobs that pass the filter to top, and returns their count.

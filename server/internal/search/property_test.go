@@ -28,7 +28,7 @@ func TestSearchJobsEqualsBruteForceUnderRandomChanges(t *testing.T) {
 		jobs := m.scanAllJobs(filter, seeker)
 		for sort, compare := range jobOrders {
 			m.requirePages(sortIDs(jobs, compare), func(request paging.Request) (Page, error) {
-				return m.index.SearchJobs(t.Context(), JobQuery{Filter: filter, Seeker: seeker, Sort: sort, Page: request})
+				return m.syncIndex().SearchJobs(JobQuery{Filter: filter, Seeker: seeker, Sort: sort, Page: request})
 			})
 		}
 	}
@@ -41,7 +41,7 @@ func TestSearchSeekersEqualsBruteForceUnderRandomChanges(t *testing.T) {
 		circle := m.drawCircle()
 		requirements := Requirements{Skills: m.drawSkills(), MinExperience: m.random.IntN(4), SalaryMax: m.drawSalary()}
 		m.requirePages(sortIDs(m.scanAllSeekers(circle, requirements), compareByScore), func(request paging.Request) (Page, error) {
-			return m.index.SearchSeekers(t.Context(), SeekerQuery{Circle: circle, Requirements: requirements, Page: request})
+			return m.syncIndex().SearchSeekers(SeekerQuery{Circle: circle, Requirements: requirements, Page: request})
 		})
 	}
 }
@@ -59,9 +59,7 @@ func TestCountJobsByRadiusEqualsBruteForce(t *testing.T) {
 				}
 			}
 		}
-		actual, err := m.index.CountJobsByRadius(t.Context(), filter)
-		requireNoError(t, err)
-		requireEqual(t, actual, expected)
+		requireEqual(t, m.syncIndex().CountJobsByRadius(filter), expected)
 	}
 }
 

@@ -17,7 +17,7 @@ const (
 
 	// $3 lists the companies that have an expired rating. $4 is the start of the feedback window.
 	companiesSQL = `
-SELECT id, name, status = 'verified', rating_sum, rating_count, oldest_rated_at
+SELECT id, name, logo_id, status = 'verified', rating_sum, rating_count, oldest_rated_at
 FROM companies, LATERAL (
     SELECT coalesce(sum(rating), 0) AS rating_sum, count(*) AS rating_count, min(created_at) AS oldest_rated_at
     FROM interview_feedback WHERE company_id = companies.id AND created_at > $4 AND voided_at IS NULL
@@ -27,9 +27,15 @@ WHERE id = ANY(ARRAY(
     UNION SELECT company_id FROM interview_feedback WHERE ` + isChanged + `
 ) || $3::uuid[])`
 
+	jobColumns = `id, status = 'open', company_id, lat, lng, job_type::text, min_experience, salary_max, published_at, title, skills`
+
+	// The second part reads the open jobs of each changed company, which may have gained or lost its verification.
+	// A load, whose $1 is zero, reads every job in the first part.
 	jobsSQL = `
-SELECT id, status = 'open', company_id, lat, lng, job_type::text, min_experience, salary_max, published_at, title, skills
-FROM jobs WHERE ` + isChanged
+SELECT ` + jobColumns + ` FROM jobs WHERE ` + isChanged + `
+UNION ALL
+SELECT ` + jobColumns + ` FROM jobs
+WHERE $1 > 0 AND status = 'open' AND company_id = ANY(ARRAY(SELECT id FROM companies WHERE ` + isChanged + `))`
 
 	seekersSQL = `
 SELECT user_id, discoverable, home_lat, home_lng, experience_years, expected_salary, skills
@@ -60,13 +66,12 @@ func (c *content) applyTombstones(rows pgx.Rows) error {
 func (c *content) applyCompanies(rows pgx.Rows) error {
 	var (
 		id            pgtype.UUID
-		name          string
-		row           company
+		row           companyRow
 		oldestRatedAt pgtype.Timestamptz
 	)
-	targets := []any{&id, &name, &row.isVerified, &row.feedback.RatingSum, &row.feedback.RatingCount, &oldestRatedAt}
+	targets := []any{&id, &row.Name, &row.LogoID, &row.IsVerified, &row.Feedback.RatingSum, &row.Feedback.RatingCount, &oldestRatedAt}
 	return c.applyRows(rows, targets, func() {
-		row.name, row.expiry = c.vocabulary.internText(name), never
+		row.nameTerm, row.expiry = c.vocabulary.internText(row.Name), never
 		if oldestRatedAt.Valid {
 			row.expiry = oldestRatedAt.Time.Add(ranking.FeedbackWindow).UnixMicro()
 		}
@@ -88,10 +93,11 @@ func (c *content) applyJobs(rows pgx.Rows) error {
 	targets := []any{&id, &isOpen, &companyID, &point.Lat, &point.Lng, &jobType, &row.experienceYears, &row.salary, &publishedAt, &title, &skills}
 	return c.applyRows(rows, targets, func() {
 		c.jobs.remove(id.Bytes)
-		if !isOpen {
+		companyIndex, isVerified := c.companies.findVerified(companyID.Bytes)
+		if !isOpen || !isVerified {
 			return
 		}
-		row.companyIndex, row.jobTypeBit = c.companies.findOrAdd(companyID.Bytes), getJobTypeBit(store.JobType(jobType))
+		row.companyIndex, row.jobTypeBit = companyIndex, getJobTypeBit(store.JobType(jobType))
 		terms = c.vocabulary.appendSkills(terms[:0], skills)
 		skillCount := len(terms)
 		terms = c.vocabulary.appendWords(terms, title)

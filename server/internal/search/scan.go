@@ -28,12 +28,12 @@ func (n nearCell) measureDistance(index int) geo.Distance {
 func (g *grid) scan(circle geo.Circle, narrow func(*cell, []int) []int) iter.Seq2[nearCell, []int] {
 	chordLimit := geo.GetChordLimit(circle.RadiusKm)
 	return func(yield func(nearCell, []int) bool) {
-		var hits []int
+		var allIndexes, hits []int
 		for _, near := range g.listCells(circle) {
-			hits = slices.Grow(hits[:0], len(near.entries))[:len(near.entries)]
-			for index := range hits {
-				hits[index] = index
+			for len(allIndexes) < len(near.entries) {
+				allIndexes = append(allIndexes, len(allIndexes))
 			}
+			hits = append(hits[:0], allIndexes[:len(near.entries)]...) // A copy is several times faster than a loop.
 			if !near.maxDistance.IsWithin(circle.RadiusKm) {
 				hits = keepHits(hits, func(index int) bool { return near.measureSquaredChord(index) < chordLimit })
 			}

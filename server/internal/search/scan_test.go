@@ -23,8 +23,9 @@ func buildMetro() (*content, func() []string) {
 		return skills
 	}
 	metro := newContent()
-	for index := range 50_000 {
-		metro.companies.put(uuid.New(), company{isVerified: index%25 > 0, feedback: ranking.Feedback{RatingSum: 5 + random.IntN(21), RatingCount: 5}})
+	for range 50_000 {
+		feedback := ranking.Feedback{RatingSum: 5 + random.IntN(21), RatingCount: 5}
+		metro.companies.put(uuid.New(), companyRow{Company: Company{IsVerified: true, Feedback: feedback}})
 	}
 	for range 150_000 {
 		point := geo.Point{Lat: kothrud.Lat + 0.09*random.NormFloat64(), Lng: kothrud.Lng + 0.09*random.NormFloat64()}

@@ -58,16 +58,31 @@ func (s *scorer) offerBest(top *topKeys, near nearCell, hits []int) {
 		return int(matchBounds[job.skillCount][job.skillSignature.countAbsentFrom(seekerSignature)]) >= s.minMatchPcts[grades[job.companyIndex]]
 	})
 	for _, index := range hits {
-		job := &entries[index]
-		matchPct := ranking.ComputeMatchPct(ranking.Fit{
-			MatchedSkillCount: s.skills.count(near.getSkills(job)), JobSkillCount: int(job.skillCount),
-			ExperienceYears: s.seeker.ExperienceYears, MinExperience: int(job.experienceYears),
-			ExpectedSalary: s.seeker.ExpectedSalary, SalaryMax: int(job.salary),
-		})
-		if matchPct >= s.minMatchPcts[grades[job.companyIndex]] {
-			distance := near.measureDistance(index)
-			score := ranking.ComputeScore(matchPct, s.companies.feedback[job.companyIndex], distance, s.radiusKm)
-			top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[index].id})
-		}
+		s.offerJob(top, near, index)
+	}
+}
+
+// offerJob tightens the bound with what the scan has already loaded, because reading the skills,
+// the feedback and the id of a job costs a cache miss each.
+func (s *scorer) offerJob(top *topKeys, near nearCell, index int) {
+	job := &near.entries[index]
+	companyGrade := s.companies.grades[job.companyIndex]
+	fit := ranking.Fit{
+		MatchedSkillCount: int(job.skillCount) - job.skillSignature.countAbsentFrom(s.skills.signature), JobSkillCount: int(job.skillCount),
+		ExperienceYears: s.seeker.ExperienceYears, MinExperience: int(job.experienceYears),
+		ExpectedSalary: s.seeker.ExpectedSalary, SalaryMax: int(job.salary),
+	}
+	maxMatch := ranking.ComputeMatchPct(fit)
+	if maxMatch < s.minMatchPcts[companyGrade] {
+		return
+	}
+	distance := near.measureDistance(index)
+	if !top.canAdmit(ranking.ComputeScore(maxMatch, companyGrade.getBestFeedback(), distance, s.radiusKm), distance) {
+		return
+	}
+	fit.MatchedSkillCount = s.skills.count(near.getSkills(job))
+	score := ranking.ComputeScore(ranking.ComputeMatchPct(fit), s.companies.rows[job.companyIndex].Feedback, distance, s.radiusKm)
+	if top.canAdmit(score, distance) {
+		top.offer(sortKey{Score: score, Distance: distance, ID: near.identities[index].id})
 	}
 }

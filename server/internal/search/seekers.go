@@ -1,7 +1,6 @@
 package search
 
 import (
-	"context"
 	"iter"
 	"sort"
 
@@ -34,15 +33,15 @@ type SeekerQuery struct {
 }
 
 // SearchSeekers returns the seekers in the circle who have one of the skills, by match, then distance, then id.
-func (i *Index) SearchSeekers(ctx context.Context, query SeekerQuery) (Page, error) {
-	cursors := pager{secret: i.cursorKey, orderName: "talent"}
+func (v View) SearchSeekers(query SeekerQuery) (Page, error) {
+	cursors := pager{secret: v.cursorKey, orderName: "talent"}
 	top, err := cursors.startPage(query.Page)
 	if err != nil {
 		return Page{}, err
 	}
 	var totalCount int
-	err = i.read(ctx, func(current *content) { totalCount = current.collectSeekers(query, top) })
-	return cursors.finishPage(top, totalCount), err
+	v.read(func() { totalCount = v.collectSeekers(query, top) })
+	return cursors.finishPage(top, totalCount), nil
 }
 
 // collectSeekers offers the seekers that query selects to top, and returns their count.
@@ -74,13 +73,13 @@ func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []int, ski
 }
 
 // CountSeekers returns how many seekers in circle have one of skills.
-func (i *Index) CountSeekers(ctx context.Context, circle geo.Circle, skills []string) (count int, err error) {
-	err = i.read(ctx, func(current *content) {
-		for _, hits := range current.scanSeekers(circle, current.vocabulary.findSkills(skills)) {
+func (v View) CountSeekers(circle geo.Circle, skills []string) (count int) {
+	v.read(func() {
+		for _, hits := range v.scanSeekers(circle, v.vocabulary.findSkills(skills)) {
 			count += len(hits)
 		}
 	})
-	return count, err
+	return count
 }
 
 // scanSeekers yields each cell in range with its seekers who have one of skills.

@@ -2,6 +2,7 @@ package search
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"time"
 
@@ -38,8 +39,16 @@ FROM pg_current_snapshot() AS snapshot`
 
 var stampedTables = []string{"companies", "interview_feedback", "jobs", "seeker_profiles", "search_tombstones"}
 
-// Sync applies every commit made before the call. Callers share a sync only if it started after they arrived.
-func (i *Index) Sync(ctx context.Context) error {
+// Sync applies every commit made before the call, and returns a view of the result.
+func (i *Index) Sync(ctx context.Context) (View, error) {
+	if err := i.runOrShareSync(ctx); err != nil {
+		return View{}, fmt.Errorf("sync search index: %w", err)
+	}
+	return View{content: i.content.Load(), cursorKey: i.cursorKey}, nil
+}
+
+// runOrShareSync shares the sync of another caller only if it started after this call.
+func (i *Index) runOrShareSync(ctx context.Context) error {
 	lastStartedBeforeArrival := i.lastStartedSync.Load()
 	if err := i.syncTurn.Acquire(ctx, 1); err != nil {
 		return err

@@ -40,7 +40,7 @@ func TestParallelWritersEachSeeTheirOwnCommit(t *testing.T) {
 		group.Go(func() {
 			for range 25 {
 				jobID := f.insertJob(companyID)
-				if page, err := f.index.SearchJobs(t.Context(), query); err != nil || !slices.Contains(page.IDs, jobID) {
+				if page, err := f.syncIndex().SearchJobs(query); err != nil || !slices.Contains(page.IDs, jobID) {
 					t.Errorf("the search after the insert of job %s missed it; error: %v", jobID, err)
 				}
 			}
@@ -105,8 +105,7 @@ func TestRatingExpiresWithoutWrite(t *testing.T) {
 	f.insertRating(f.insertJob(companyID), 5)
 	getFeedbackAfter := func(duration time.Duration) ranking.Feedback {
 		f.clock.now = f.clock.now.Add(duration)
-		requireNoError(t, f.index.Sync(t.Context()))
-		return f.index.GetFeedback(companyID)
+		return f.syncIndex().GetCompany(companyID).Feedback
 	}
 
 	requireEqual(t, getFeedbackAfter(ranking.FeedbackWindow-time.Microsecond), ranking.Feedback{RatingSum: 5, RatingCount: 1})

@@ -21,7 +21,6 @@ type vocabulary struct {
 
 func newVocabulary() vocabulary {
 	return vocabulary{
-		termCount:       1, // Zero is the name of a company that has not been read yet.
 		byText:          map[string]termID{},
 		bySkillKey:      map[string]termID{},
 		bySkillName:     map[string]termID{},

@@ -69,7 +69,11 @@ func (s *Service) Search(ctx context.Context, recruiterID uuid.UUID, query Query
 		return Page{}, err
 	}
 	centre := *cmp.Or(query.Centre, &geo.Point{Lat: employer.OfficeLat, Lng: employer.OfficeLng})
-	page, err := s.Index.SearchSeekers(ctx, search.SeekerQuery{
+	view, err := s.Index.Sync(ctx)
+	if err != nil {
+		return Page{}, err
+	}
+	page, err := view.SearchSeekers(search.SeekerQuery{
 		Circle: geo.Circle{Centre: centre, RadiusKm: cmp.Or(query.RadiusKm, geo.DefaultRadiusKm)}, Requirements: requirements, Page: query.Page,
 	})
 	if err != nil {
@@ -87,16 +91,19 @@ func (s *Service) Search(ctx context.Context, recruiterID uuid.UUID, query Query
 }
 
 // Count returns how many seekers near centre have one of typedSkills.
-func (s *Service) Count(ctx context.Context, recruiterID uuid.UUID, centre geo.Point, typedSkills []string) (counts Counts, err error) {
+func (s *Service) Count(ctx context.Context, recruiterID uuid.UUID, centre geo.Point, typedSkills []string) (Counts, error) {
 	if _, err := company.GetVerifiedForRecruiter(ctx, s.DB.Queries, recruiterID); err != nil {
 		return Counts{}, err
 	}
-	skills := skill.Normalize(typedSkills)
-	if counts.Within5Km, err = s.Index.CountSeekers(ctx, geo.Circle{Centre: centre, RadiusKm: 5}, skills); err != nil {
+	view, err := s.Index.Sync(ctx)
+	if err != nil {
 		return Counts{}, err
 	}
-	counts.Within10Km, err = s.Index.CountSeekers(ctx, geo.Circle{Centre: centre, RadiusKm: 10}, skills)
-	return counts, err
+	skills := skill.Normalize(typedSkills)
+	return Counts{
+		Within5Km:  view.CountSeekers(geo.Circle{Centre: centre, RadiusKm: 5}, skills),
+		Within10Km: view.CountSeekers(geo.Circle{Centre: centre, RadiusKm: 10}, skills),
+	}, nil
 }
 
 // resolveRequirements lets every seeker meet the experience and the salary when the query names no job.
