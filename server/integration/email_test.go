@@ -113,7 +113,7 @@ func TestInterviewDetailsGoToAConfirmedAddress(t *testing.T) {
 
 	hiring.scheduleInterviewAtEleven(object{"interview_note": "Bring your <Aadhaar> {{card}}"})
 
-	expectTexts(t, hiring.server.listMail()[0].Body, "Store Cashier", "11:00 am IST", "Kothrud", "Bring your <Aadhaar> {{card}}")
+	expectTexts(t, hiring.server.listMail()[0].Body, "Store Cashier", "11:00\u00a0am IST", "Kothrud", "Bring your <Aadhaar> {{card}}")
 }
 
 func TestUnconfirmedAddressGetsOnlyItsLink(t *testing.T) {

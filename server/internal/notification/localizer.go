@@ -53,9 +53,9 @@ func (l localizer) translate(part string) string {
 	return i18n.Translate(l.language, l.idPrefix+part, l.params)
 }
 
-// formatTime returns an instant in IST, such as "12 Jan, 10:30 am".
+// formatTime returns an instant in IST, such as "12 Jan, 10:30 am". A line can break only after the comma.
 func formatTime(instant time.Time, language i18n.Language) string {
 	local := instant.In(clock.IST)
 	month := strings.Split(i18n.Translate(language, "notification.months", nil), ",")[local.Month()-time.January]
-	return fmt.Sprintf("%d %s, %s", local.Day(), month, local.Format("3:04 pm"))
+	return fmt.Sprintf("%d\u00a0%s, %s", local.Day(), month, local.Format("3:04\u00a0pm"))
 }
