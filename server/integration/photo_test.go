@@ -59,6 +59,23 @@ func TestPhotoLosesItsMetadata(t *testing.T) {
 	expectEqual(t, bytes.Contains(seeker.get(photoURL).expectStatus(200).body, []byte("Exif")), false)
 }
 
+func TestPhotoMayNotBeCached(t *testing.T) {
+	seeker := startServer(t).createSeeker()
+
+	reply := seeker.get(seeker.setPhoto(buildPNG(t, 50, 50))).expectStatus(200)
+
+	expectEqual(t, reply.header.Get("Cache-Control"), "no-store")
+}
+
+func TestLogoMayBeCachedForADay(t *testing.T) {
+	recruiter := startServer(t).createRecruiter()
+	company := decode[api.Company](recruiter.uploadImage("/company/logo", buildPNG(t, 64, 64)), 200)
+
+	reply := recruiter.get(*company.LogoURL).expectStatus(200)
+
+	expectEqual(t, reply.header.Get("Cache-Control"), "private, max-age=86400")
+}
+
 func TestReplacedPhotoIsDeleted(t *testing.T) {
 	seeker := startServer(t).createSeeker()
 	firstURL := seeker.setPhoto(buildPNG(t, 50, 50))

@@ -98,12 +98,12 @@ func (s *Server) sendLogo(w http.ResponseWriter, r *http.Request, _ staff.Member
 	if review.Company.LogoID == nil {
 		return errPageNotFound
 	}
-	jpeg, err := upload.Get(r.Context(), s.DB.Queries, *review.Company.LogoID)
+	logo, err := upload.Get(r.Context(), s.DB.Queries, *review.Company.LogoID)
 	if err != nil {
 		return err
 	}
 	w.Header().Set("Content-Type", "image/jpeg")
-	_, _ = w.Write(jpeg) // A write fails only when the client has gone.
+	_, _ = w.Write(logo.JPEG) // A write fails only when the client has gone.
 	return nil
 }
 

@@ -13,15 +13,19 @@ import (
 )
 
 func (s *Server) GetUpload(ctx context.Context, request api.GetUploadRequestObject) (api.GetUploadResponseObject, error) {
-	jpeg, err := upload.Get(ctx, s.DB.Queries, request.ID)
+	image, err := upload.Get(ctx, s.DB.Queries, request.ID)
 	if err != nil {
 		return nil, err
 	}
+	// A cached photo would outlive sign-out and its own deletion.
+	cacheControl := "no-store"
+	if image.IsLogo {
+		cacheControl = "private, max-age=86400"
+	}
 	return api.GetUpload200ImageJpegResponse{
-		Body:          bytes.NewReader(jpeg),
-		ContentLength: int64(len(jpeg)),
-		// Private, so that no shared cache keeps a photo after its owner deletes it.
-		Headers: api.GetUpload200ResponseHeaders{CacheControl: "private, max-age=86400"},
+		Body:          bytes.NewReader(image.JPEG),
+		ContentLength: int64(len(image.JPEG)),
+		Headers:       api.GetUpload200ResponseHeaders{CacheControl: cacheControl},
 	}, nil
 }
 

@@ -29,11 +29,11 @@ func Delete(ctx context.Context, tx *store.Queries, uploadID *uuid.UUID) error {
 	return tx.DeleteUpload(ctx, *uploadID)
 }
 
-// Get returns a stored JPEG.
-func Get(ctx context.Context, queries *store.Queries, uploadID uuid.UUID) ([]byte, error) {
-	jpeg, err := queries.GetUploadJPEG(ctx, uploadID)
+// Get returns a stored photo or logo.
+func Get(ctx context.Context, queries *store.Queries, uploadID uuid.UUID) (store.GetUploadRow, error) {
+	image, err := queries.GetUpload(ctx, uploadID)
 	if database.IsNotFound(err) {
-		return nil, apperr.NotFound("image_not_found")
+		return store.GetUploadRow{}, apperr.NotFound("image_not_found")
 	}
-	return jpeg, err
+	return image, err
 }
