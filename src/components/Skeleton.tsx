@@ -44,25 +44,46 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
+function RowSkeleton() {
+  return (
+    <Row gap="md">
+      <SkeletonBlock width={44} height={44} />
+      <Column isFlexible gap="sm">
+        <SkeletonBlock width="75%" height={16} />
+        <SkeletonBlock width="45%" height={12} />
+      </Column>
+    </Row>
+  );
+}
+
 /** The shape of a list of cards, each with an avatar and lineCount further lines. */
 export function CardListSkeleton({ lineCount = 2 }: { lineCount?: number }) {
   return (
     <Skeleton>
       {[0, 1, 2, 3].map(cardIndex => (
         <Card key={cardIndex}>
-          <Row gap="md">
-            <SkeletonBlock width={44} height={44} />
-            <Column isFlexible gap="sm">
-              <SkeletonBlock width="75%" height={16} />
-              <SkeletonBlock width="45%" height={12} />
-            </Column>
-          </Row>
+          <RowSkeleton />
           {Array.from({ length: lineCount }, (_, lineIndex) => (
             <SkeletonBlock
               key={lineIndex}
               width={lineIndex % 2 ? '100%' : '55%'}
               height={22}
             />
+          ))}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** The shape of ListSections. rowCounts has the number of rows in each. */
+export function SectionListSkeleton({ rowCounts }: { rowCounts: number[] }) {
+  return (
+    <Skeleton>
+      {rowCounts.map((rowCount, sectionIndex) => (
+        <Card key={sectionIndex} style={styles.section}>
+          {Array.from({ length: rowCount }, (_, rowIndex) => (
+            <RowSkeleton key={rowIndex} />
           ))}
         </Card>
       ))}
@@ -93,5 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  section: { gap: spacing.lg },
   form: { padding: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { AccountHeader } from '../../components/AccountHeader';
 import { ListSection, SwitchRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionListSkeleton } from '../../components/Skeleton';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useToast } from '../../context/ToastContext';
 import { formatPhone } from '../../utils/format';
@@ -34,7 +35,10 @@ export function ProfileScreen() {
       hasColoredHeader
       query={query}
     >
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={<SectionListSkeleton rowCounts={[1, 2, 4]} />}
+      >
         {profile => (
           <ScrollContent refreshControl={refreshControl}>
             <DiscoverableSetting savedValue={profile.discoverable} />

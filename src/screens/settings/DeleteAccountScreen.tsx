@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { CardListSkeleton } from '../../components/Skeleton';
+import { SectionListSkeleton } from '../../components/Skeleton';
 import { WriteButton } from '../../components/WriteButton';
 import { useToast } from '../../context/ToastContext';
 import { formatRupees } from '../../utils/format';
@@ -37,7 +37,10 @@ export function DeleteAccountScreen() {
         )
       }
     >
-      <QueryView query={preview} skeleton={<CardListSkeleton lineCount={0} />}>
+      <QueryView
+        query={preview}
+        skeleton={<SectionListSkeleton rowCounts={[4]} />}
+      >
         {data => (
           <ScrollContent>
             <MoneyWarning preview={data} />
