@@ -4,30 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSetRole, useSignOut } from '../../api/account';
 import type { Role } from '../../api/schema';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Icon, type IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Screen, ScrollContent } from '../../components/Screen';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import {
-  createStylesHook,
-  radius,
-  shadows,
-  spacing,
-  useIsSmallScreen,
-} from '../../theme';
-
-const roleIcons: Record<Role, IconName> = {
-  seeker: 'briefcase-search',
-  employer: 'office-building',
-};
+import { HeroScreen } from './HeroScreen';
+import { RoleCard, roleIcons } from './RoleCard';
 
 export function RoleChoiceScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const isSmallScreen = useIsSmallScreen();
   const [selectedRole, setSelectedRole] = useState<Role>('seeker');
   const [isConfirming, setIsConfirming] = useState(false);
   const setRole = useSetRole();
@@ -39,32 +21,19 @@ export function RoleChoiceScreen() {
   }
 
   return (
-    <Screen>
-      <ScrollContent isForm contentContainerStyle={styles.content}>
-        <Column gap="xs">
-          <Text role="heading" variant={isSmallScreen ? 'title' : 'display'}>
-            {t('auth:role.title')}
-          </Text>
-          <Text color="textSecondary">{t('auth:role.body')}</Text>
-        </Column>
-        <Column gap="lg">
-          <RoleCard
-            accountRole="seeker"
-            isPrimary
-            onPress={() => selectRole('seeker')}
-          />
-          <RoleCard
-            accountRole="employer"
-            onPress={() => selectRole('employer')}
-          />
-        </Column>
-        <Button
-          variant="text"
-          label={t('auth:role.otherNumber')}
-          isBusy={signOut.isPending}
-          onPress={signOut.mutate}
-        />
-      </ScrollContent>
+    <HeroScreen title={t('auth:role.title')} message={t('auth:role.body')}>
+      <RoleCard
+        accountRole="seeker"
+        isPrimary
+        onPress={() => selectRole('seeker')}
+      />
+      <RoleCard accountRole="employer" onPress={() => selectRole('employer')} />
+      <Button
+        variant="text"
+        label={t('auth:role.otherNumber')}
+        isBusy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         icon={roleIcons[selectedRole]}
@@ -75,61 +44,6 @@ export function RoleChoiceScreen() {
         onConfirm={() => setRole.mutate(selectedRole)}
         onClose={() => setIsConfirming(false)}
       />
-    </Screen>
+    </HeroScreen>
   );
 }
-
-function RoleCard({
-  accountRole,
-  isPrimary,
-  onPress,
-}: {
-  accountRole: Role;
-  isPrimary?: boolean;
-  onPress(): void;
-}) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const isSmallScreen = useIsSmallScreen();
-  return (
-    <Card
-      onPress={onPress}
-      style={[
-        styles.card,
-        isSmallScreen && styles.compactCard,
-        isPrimary && styles.primaryCard,
-      ]}
-    >
-      <IconTile icon={roleIcons[accountRole]} size={48} isRound />
-      <Row>
-        <Column isFlexible>
-          <Text
-            variant={isSmallScreen ? 'section' : 'title'}
-            color={isPrimary ? 'onPrimary' : 'text'}
-          >
-            {t(`auth:role.${accountRole}.title`)}
-          </Text>
-          <Text color={isPrimary ? 'onPrimary' : 'textSecondary'}>
-            {t(`auth:role.${accountRole}.body`)}
-          </Text>
-        </Column>
-        <Icon
-          name="arrow-right"
-          size={26}
-          color={isPrimary ? 'onPrimary' : 'link'}
-        />
-      </Row>
-    </Card>
-  );
-}
-
-const useStyles = createStylesHook(({ colors }) => ({
-  content: { justifyContent: 'center' },
-  card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
-  compactCard: { gap: spacing.sm, padding: spacing.lg },
-  primaryCard: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primary,
-    boxShadow: shadows.primary,
-  },
-}));

@@ -8,7 +8,13 @@ import { IconTile } from '../../components/IconTile';
 import { Rings } from '../../components/Rings';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { createStylesHook, radius, shadows, spacing } from '../../theme';
+import {
+  createStylesHook,
+  radius,
+  shadows,
+  spacing,
+  useIsSmallScreen,
+} from '../../theme';
 import { LanguageButton } from './LanguageButton';
 import { Wordmark } from './Wordmark';
 
@@ -23,7 +29,7 @@ const EXAMPLE_JOBS = [
     name: 'support',
     icon: 'headset',
     distance: '3.0',
-    position: { right: '8%', bottom: '10%' },
+    position: { right: '6%', bottom: '10%' },
   },
   {
     name: 'delivery',
@@ -41,17 +47,20 @@ const EXAMPLE_JOBS = [
 
 const ILLUSTRATION_HEIGHT_PER_JOB_PAIR = 125;
 const MIN_HOME_SIZE = 44;
-const MAX_HOME_SIZE = 72;
 const HOME_ICON_RATIO = 0.55;
 
 export function WelcomeHero() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const [illustrationHeight, setIllustrationHeight] = useState(0);
   const visibleJobCount =
     2 * Math.floor(illustrationHeight / ILLUSTRATION_HEIGHT_PER_JOB_PAIR);
-  const homeSize = Math.min(illustrationHeight - spacing.lg, MAX_HOME_SIZE);
+  const homeSize = Math.min(
+    illustrationHeight - spacing.xl,
+    isSmallScreen ? 56 : 72,
+  );
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
       <Row isSpread style={styles.topRow}>

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequestOtp } from '../../api/account';
 import { hasErrorCode } from '../../api/errors';
@@ -9,21 +8,16 @@ import { limits } from '../../api/limits';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
-import { KeyboardScrollView } from '../../components/KeyboardScrollView';
-import { ScreenFrame } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WriteButton } from '../../components/WriteButton';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing, useIsSmallScreen } from '../../theme';
 import { setServerError } from '../../utils/setServerError';
 import { LegalLinks } from '../settings/LegalLinks';
-import { WelcomeHero } from './WelcomeHero';
+import { HeroScreen } from './HeroScreen';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isSmallScreen = useIsSmallScreen();
   const form = useForm({ defaultValues: { phone: '' } });
   const requestOtp = useRequestOtp();
 
@@ -48,55 +42,44 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   });
 
   return (
-    <ScreenFrame hasColoredHeader>
-      <KeyboardScrollView bounces={false}>
-        <WelcomeHero />
-        <Column
-          gap={isSmallScreen ? 'md' : 'lg'}
-          style={[styles.form, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <Column gap="xs">
-            <Text role="heading" variant={isSmallScreen ? 'title' : 'display'}>
-              {t('auth:welcome.title')}
-            </Text>
-            <Text color="textSecondary">{t('auth:welcome.body')}</Text>
-          </Column>
-          <FormTextField
-            control={form.control}
-            name="phone"
-            label={t('auth:welcome.phone')}
-            prefix="+91"
-            keyboardType="phone-pad"
-            autoComplete="tel"
-            maxLength={limits.ShortInput.maxLength}
-            onSubmitEditing={() => submit()}
-          />
-          <ErrorMessage message={form.formState.errors.root?.message} />
-          <WriteButton
-            label={t('auth:welcome.submit')}
-            isBusy={requestOtp.isPending}
-            onPress={submit}
-          />
-          <Column gap="xs">
-            <Row gap="xs" style={styles.trust}>
-              <Icon name="shield-check" size={16} color="success" />
-              <Text variant="metaMedium" style={styles.trustText}>
-                {t('auth:welcome.trust')}
-              </Text>
-            </Row>
-            <Text variant="meta" color="textSecondary" isCentered>
-              {t('auth:welcome.consent')}
-            </Text>
-            <LegalLinks />
-          </Column>
-        </Column>
-      </KeyboardScrollView>
-    </ScreenFrame>
+    <HeroScreen
+      title={t('auth:welcome.title')}
+      message={t('auth:welcome.body')}
+    >
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('auth:welcome.phone')}
+        prefix="+91"
+        placeholder={t('auth:welcome.phonePlaceholder')}
+        keyboardType="phone-pad"
+        autoComplete="tel"
+        maxLength={limits.ShortInput.maxLength}
+        onSubmitEditing={() => submit()}
+      />
+      <ErrorMessage message={form.formState.errors.root?.message} />
+      <WriteButton
+        label={t('auth:welcome.submit')}
+        isBusy={requestOtp.isPending}
+        onPress={submit}
+      />
+      <Column gap="xs">
+        <Row gap="xs" style={styles.trust}>
+          <Icon name="shield-check" size={16} color="success" />
+          <Text variant="metaMedium" style={styles.trustText}>
+            {t('auth:welcome.trust')}
+          </Text>
+        </Row>
+        <Text variant="meta" color="textSecondary" isCentered>
+          {t('auth:welcome.consent')}
+        </Text>
+        <LegalLinks />
+      </Column>
+    </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
   trust: { justifyContent: 'center' },
   trustText: { flexShrink: 1 },
 });
