@@ -5,7 +5,11 @@ import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, spacing, useTheme } from '../theme';
-import { type BannerQuery, ConnectionBanner } from './ConnectionBanner';
+import {
+  type BannerQuery,
+  ConnectionBanner,
+  useIsBannerVisible,
+} from './ConnectionBanner';
 import {
   KeyboardScrollView,
   type KeyboardScrollViewProps,
@@ -33,9 +37,12 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isBannerVisible = useIsBannerVisible(query);
   return (
     <ScreenFrame hasColoredHeader={hasColoredHeader}>
-      {header ?? <View style={{ height: insets.top }} />}
+      <View style={hasColoredHeader && isBannerVisible && styles.aboveBanner}>
+        {header ?? <View style={{ height: insets.top }} />}
+      </View>
       <ConnectionBanner query={query} />
       <View style={styles.body}>{children}</View>
       {footer ? (
@@ -105,8 +112,10 @@ export function ScrollContent({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tones }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  // Continues the banner behind the rounded corners of the header.
+  aboveBanner: { backgroundColor: tones.warning.fill },
   body: { flex: 1 },
   footer: {
     gap: spacing.sm,
