@@ -112,7 +112,7 @@ test('a parent turns 20 minutes into a radius and sees the hours given back', as
   await phone.tap('60 min', 'radio');
 
   await expect(
-    page.getByText(/Get back about \d+ hours a month/),
+    page.getByText(/Get back about \d+\shours a month/),
   ).toBeVisible();
   expect((await parent.api.GET('/profile')).data!.radius_km).toBe(3);
 });
