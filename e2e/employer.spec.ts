@@ -200,6 +200,31 @@ test('closing a job rejects the applicant that it warned of', async ({
   ).toBeVisible();
 });
 
+test('a logo chosen in onboarding is uploaded after a restart', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const recruiter = await backend.signUp('employer');
+  await phone.launch(recruiter);
+  await page.getByLabel('Company name').fill('Neem Tree Bakery');
+  await page.getByLabel('Your name').fill('Rekha Joshi');
+  await phone.tap('Use my current location');
+  await expect(page.getByText(/^Drag the map/)).toBeVisible();
+  const image = await page
+    .getByRole('button', { name: 'Settings' })
+    .screenshot();
+  await phone.tap(/^Add a logo/);
+  await pickFromGallery(phone, image);
+  await expect(page.getByText('Logo chosen')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Logo chosen')).toBeVisible();
+  await phone.tap('Create company');
+
+  await expect(page.locator('img[src*="/uploads/"]')).toBeAttached();
+});
+
 test('a logo is uploaded from the Company tab', async ({
   phone,
   page,

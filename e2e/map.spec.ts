@@ -160,7 +160,7 @@ test('dragging the map under the home pin renames the home', async ({
 }) => {
   await phone.launch(await createSeeker(backend));
   await page.getByText('Kothrud, Pune').click();
-  await page.getByText('Drag the map to put the pin').scrollIntoViewIfNeeded();
+  await page.getByText('Drag the map to move the pin').scrollIntoViewIfNeeded();
   await phone.tap('Zoom out');
   await phone.tap('Zoom out');
   const pin = (await page.getByRole('img', { name: /^Pin\./ }).boundingBox())!;

@@ -5,6 +5,9 @@ import {
 } from '../e2e/support/backOffice';
 import {
   allocateEmptyPosition,
+  applyToJob,
+  changeStage,
+  createHiringCompany,
   createRecruiter,
   createSeeker,
   moveNorth,
@@ -100,4 +103,31 @@ test('returned company', async ({ app, page, backend }) => {
   await app.capture('company');
   await app.tap('employer:status.returned.action');
   await app.capture('edit company');
+});
+
+test('filled job', async ({ app, backend }) => {
+  const { office, recruiter, job } = await createHiringCompany(backend);
+  await app.launch(recruiter);
+  await app.tapItem(job.title);
+  await app.capture('no applicants');
+
+  const application = await applyToJob(
+    await createSeeker(backend, office),
+    job,
+  );
+  await changeStage(recruiter, application, 'hired');
+  await recruiter.api.POST('/feedback', {
+    body: {
+      application_id: application.id,
+      attended: true,
+      rating: 4,
+      note: 'Quick at the counter, and lives close by.',
+    },
+  });
+  await app.launch(recruiter);
+  await app.capture('dashboard');
+  await app.tapItem(job.title);
+  await app.capture('applicants');
+  await app.tapItem('Priya Kale');
+  await app.captureScrolling('hired applicant', 2);
 });

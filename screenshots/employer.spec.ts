@@ -26,6 +26,10 @@ test('job form', async ({ app, recruiter }) => {
   await app.capture('new job');
   await app.tap('employer:form.publish');
   await app.capture('new job refused');
+  await app.fill('employer:form.title', 'Cashier');
+  await app.goBack();
+  await app.tap('employer:dashboard.postJob');
+  await app.capture('restored');
   await app.goBack();
   await app.tapItem(SALES_JOB);
   await app.tap('employer:job.menu');
@@ -55,6 +59,8 @@ test('talent', async ({ app, recruiter }) => {
   await app.launch(recruiter);
   await app.tap('common:tab.talent', 'tab');
   await app.captureScrolling('talent', 2);
+  await app.tapItem('Farah Sayyed');
+  await app.capture('expanded');
   await app.tap('common:action.change');
   await app.captureModal('area');
   await app.tap('hiring:talent.addSkill');

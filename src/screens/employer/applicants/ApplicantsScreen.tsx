@@ -16,6 +16,7 @@ import { getLocality } from '../../../utils/placeLabel';
 import { CandidateListSkeleton } from '../shared/CandidateSkeletons';
 import { CandidatesUnavailable } from '../shared/CandidatesUnavailable';
 import { JobActions } from '../shared/JobActions';
+import { countApplicants } from '../shared/stageCounts';
 import { ApplicantCard } from './ApplicantCard';
 import { FilledNotice } from './FilledNotice';
 import { NoApplicants } from './NoApplicants';
@@ -71,7 +72,7 @@ export function ApplicantsScreen({ route }: RootScreenProps<'Applicants'>) {
         <CandidatesUnavailable status="suspended" />
       ) : (
         <>
-          {job && (
+          {job && countApplicants(job.stage_counts) > 0 && (
             <StageFilter
               counts={job.stage_counts}
               value={stage}

@@ -34,6 +34,9 @@ function renderApplicants(overrides = {}, routes = {}, services = {}) {
     services,
     routes: {
       ...employerRoutes,
+      'GET /company/jobs/job-1': buildCompanyJob({
+        stage_counts: buildStageCounts({ [application.stage]: 1 }),
+      }),
       [LIST_ROUTE]: buildPage([application]),
       [STAGE_ROUTE]: request => ({ ...application, ...request.body }),
       ...routes,
@@ -190,6 +193,18 @@ test('a suspended company sees no applicant', async () => {
     await screen.findByText('Your company is suspended'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Priya Kale')).toBeNull();
+});
+
+test('a job without applicants has no stage filter', async () => {
+  const job = buildCompanyJob({ stage_counts: buildStageCounts() });
+  renderApplicants(
+    {},
+    { 'GET /company/jobs/job-1': job, [LIST_ROUTE]: buildPage([]) },
+  );
+
+  await screen.findByText('No applicants yet');
+
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 test('the header names the branch', async () => {

@@ -10,7 +10,9 @@ import { Icon } from '../../../components/Icon';
 import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../context/ToastContext';
-import { createStylesHook, radius, useTheme } from '../../../theme';
+import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
+
+export const LOGO_SIZE = 68;
 
 export function CompanyLogoButton({ company }: { company: Company }) {
   const { t } = useTranslation();
@@ -27,12 +29,13 @@ export function CompanyLogoButton({ company }: { company: Company }) {
         aria-busy={setLogo.isPending}
         disabled={!isOnline || setLogo.isPending}
         onPress={() => setIsChoosing(true)}
+        style={styles.button}
       >
         <Avatar
           name={company.name}
           imagePath={company.logo_url}
           shape="square"
-          size={68}
+          size={LOGO_SIZE}
         />
         <View style={styles.badge}>
           {setLogo.isPending ? (
@@ -53,6 +56,7 @@ export function CompanyLogoButton({ company }: { company: Company }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  button: { marginRight: spacing.xs },
   badge: {
     position: 'absolute',
     right: -6,

@@ -5,12 +5,14 @@ import { useCompany } from '../../../api/company';
 import type { Company } from '../../../api/schema';
 import { AccountHeader } from '../../../components/AccountHeader';
 import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
 import { ListRow, ListSection } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { useRefreshControl } from '../../../components/useRefreshControl';
+import { getLocalityAndCity } from '../../../utils/placeLabel';
 import { CompanyStatusNotice } from '../shared/CompanyStatusNotice';
-import { CompanyLogoButton } from './CompanyLogoButton';
+import { CompanyLogoButton, LOGO_SIZE } from './CompanyLogoButton';
 import { CompanySkeleton } from './CompanySkeleton';
 
 export function CompanyScreen() {
@@ -22,9 +24,15 @@ export function CompanyScreen() {
     <Screen
       header={
         <AccountHeader
-          avatar={query.data && <CompanyLogoButton company={query.data} />}
+          avatar={
+            query.data ? (
+              <CompanyLogoButton company={query.data} />
+            ) : (
+              <IconTile icon="office-building-outline" size={LOGO_SIZE} />
+            )
+          }
           title={query.data?.name ?? t('common:tab.company')}
-          subtitle={query.data?.office_label}
+          subtitle={query.data && getLocalityAndCity(query.data.office_label)}
         />
       }
       hasColoredHeader

@@ -10,6 +10,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
+import { getLocalityAndCity } from '../../../utils/placeLabel';
 
 export function DashboardHeader({ company }: { company?: Company }) {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ export function DashboardHeader({ company }: { company?: Company }) {
             )}
           </Row>
           <Text variant="meta" color="onPrimary" numberOfLines={1}>
-            {company?.office_label}
+            {company && getLocalityAndCity(company.office_label)}
           </Text>
         </Column>
       </Row>

@@ -56,7 +56,6 @@ export function DashboardScreen() {
         header={
           <Column gap="md">
             {isHidden && <CompanyStatusNotice company={company} />}
-
             <Row isSpread isWrapping>
               <Text role="heading" variant="section">
                 {t('employer:dashboard.title')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Stage, StageCounts } from '../../../api/schema';
+import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Stack';
 import { stageTones } from '../../../components/StageBadge';
 import { MAX_TAB_FONT_SCALE, Text } from '../../../components/Text';
@@ -17,31 +18,33 @@ const funnelStages = [
   'offered',
 ] as const;
 
-const captionStages = ['interviewed', 'rejected', 'withdrawn'] as const;
+const badgeStages = ['interviewed', 'rejected', 'withdrawn'] as const;
 
 /** Shows the number of applicants at each stage but `hired`. */
 export function StageFunnel({ counts }: { counts: StageCounts }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const caption = captionStages
-    .filter(stage => counts[stage] > 0)
-    .map(
-      stage => `${t(`hiring:stage.${stage}`)} ${formatNumber(counts[stage])}`,
-    )
-    .join(' · ');
+  const usedStages = badgeStages.filter(stage => counts[stage] > 0);
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Row gap="xs" style={styles.funnel}>
         <View style={styles.line} />
         {funnelStages.map(stage => (
           <StageCount key={stage} stage={stage} count={counts[stage]} />
         ))}
       </Row>
-      {caption ? (
-        <Text variant="meta" color="textSecondary" isCentered>
-          {caption}
-        </Text>
-      ) : null}
+      {usedStages.length > 0 && (
+        <Row isWrapping gap="xs">
+          {usedStages.map(stage => (
+            <Badge
+              key={stage}
+              label={t(`hiring:stage.${stage}`)}
+              suffix={formatNumber(counts[stage])}
+              tone={stageTones[stage]}
+            />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

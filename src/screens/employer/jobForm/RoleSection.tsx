@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { limits } from '../../../api/limits';
 import { Chip } from '../../../components/Chip';
@@ -26,13 +27,15 @@ export function RoleSection({ control }: JobFieldsProps) {
       <Field label={t('employer:form.jobType')}>
         <Row isWrapping role="radiogroup">
           {limits.JobType.enum.map(type => (
-            <Chip
-              key={type}
-              role="radio"
-              label={t(`common:jobType.${type}`)}
-              isSelected={type === jobType.value}
-              onPress={() => jobType.onChange(type)}
-            />
+            <Row key={type} style={styles.jobType}>
+              <Chip
+                isStretched
+                role="radio"
+                label={t(`common:jobType.${type}`)}
+                isSelected={type === jobType.value}
+                onPress={() => jobType.onChange(type)}
+              />
+            </Row>
           ))}
         </Row>
       </Field>
@@ -48,3 +51,8 @@ export function RoleSection({ control }: JobFieldsProps) {
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two to a row.
+  jobType: { flexGrow: 1, flexBasis: '40%' },
+});

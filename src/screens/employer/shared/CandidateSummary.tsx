@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -49,10 +49,8 @@ export function CandidateSummary({
         <MatchRing percent={matchPct} />
       </Row>
       <Row isWrapping gap="xs">
-        <Row gap="xs" style={styles.facts}>
-          <View>
-            <DistanceBadge distanceKm={distanceKm} />
-          </View>
+        <DistanceBadge distanceKm={distanceKm} />
+        <Row style={styles.skill}>
           {firstSkill ? (
             <Badge
               label={firstSkill}
@@ -69,5 +67,6 @@ export function CandidateSummary({
 }
 
 const styles = StyleSheet.create({
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  // A long skill is truncated to this width before the status moves to the next line.
+  skill: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
 });

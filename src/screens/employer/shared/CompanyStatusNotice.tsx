@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Company } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { spacing } from '../../../theme';
 import { getReviewStatus, reviewStatusStyles } from './companyStatus';
 
 /** Says whether job seekers can see the jobs of company, and what the next step is. */
@@ -33,5 +34,5 @@ export function CompanyStatusNotice({ company }: { company: Company }) {
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start' },
+  action: { alignSelf: 'flex-start', paddingHorizontal: spacing.lg },
 });

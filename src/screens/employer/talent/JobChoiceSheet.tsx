@@ -5,6 +5,7 @@ import { RadioRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Column } from '../../../components/Stack';
 import type { DialogProps } from '../../../components/useDialog';
+import { getLocalityAndCity } from '../../../utils/placeLabel';
 
 interface JobChoiceSheetProps extends DialogProps {
   jobs: Job[];
@@ -34,7 +35,7 @@ export function JobChoiceSheet({
             key={job.id}
             icon="briefcase-outline"
             title={job.title}
-            hint={job.location_label}
+            hint={getLocalityAndCity(job.location_label)}
             isSelected={job.id === value}
             onPress={() => selectJob(job.id)}
           />

@@ -1,5 +1,7 @@
+import { Card } from '../../../components/Card';
 import { SkeletonBlock } from '../../../components/Skeleton';
 import { Row } from '../../../components/Stack';
+import { sizes } from '../../../theme';
 import { CandidateListSkeleton } from '../shared/CandidateSkeletons';
 
 /** The shape of TalentSearch: the criteria card, the result count and the results. */
@@ -8,7 +10,14 @@ export function TalentSkeleton() {
     <CandidateListSkeleton
       header={
         <>
-          <SkeletonBlock height={242} />
+          <Card>
+            <SkeletonBlock height={120} />
+            <SkeletonBlock width="60%" height={16} />
+            <Row>
+              <SkeletonBlock width={104} height={sizes.touchTarget} />
+              <SkeletonBlock width={136} height={sizes.touchTarget} />
+            </Row>
+          </Card>
           <Row isSpread>
             <SkeletonBlock width={88} height={20} />
             <SkeletonBlock width={160} />
