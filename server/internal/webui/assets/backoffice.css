@@ -200,9 +200,12 @@ td .badge,
   font-size: 1.5rem;
 }
 .facts {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
-  gap: 16px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px 32px;
+}
+.facts > div {
+  flex-grow: 1;
 }
 .facts dt {
   color: var(--text-secondary);
@@ -213,7 +216,11 @@ td .badge,
   border-radius: 12px;
   background: var(--muted-fill);
 }
+details {
+  padding-left: 16px;
+}
 summary {
+  list-style-position: outside;
   cursor: pointer;
 }
 details p {
