@@ -15,6 +15,8 @@ import (
 
 const (
 	minCityImportance = 70
+	// From firstLargeLabelZoom places lie far apart, so each name that fits gets the size of a city's.
+	firstLargeLabelZoom = 15
 	// From firstDotZoom a place is a dot, and its name lies labelDrop below, clear of a pin on that dot.
 	firstDotZoom    = 10
 	dotRadius       = 4
@@ -73,6 +75,9 @@ func (c *canvas) layOutLabel(label gazetteer.Label) placeLabel {
 	laidOut := placeLabel{text: label.Name, face: c.faces.place, color: c.colors.label}
 	if label.Importance >= minCityImportance {
 		laidOut.face, laidOut.color = c.faces.city, c.colors.townLabel
+	}
+	if c.zoom >= firstLargeLabelZoom && measureText(label.Name, c.faces.city).X <= maxLabelWidth {
+		laidOut.face = c.faces.city
 	}
 	laidOut.point = c.toPixel(label.Point)
 	center := laidOut.point

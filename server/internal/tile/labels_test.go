@@ -29,6 +29,26 @@ func TestLabelOnTileEdgeIsDrawnWhole(t *testing.T) {
 	}
 }
 
+func TestShortNameIsLargerAtStreetZoom(t *testing.T) {
+	normal, large := measureLabelWidth(t, "Kothrud", firstLargeLabelZoom-1), measureLabelWidth(t, "Kothrud", firstLargeLabelZoom)
+
+	if large <= normal {
+		t.Errorf("width = %d at street zoom; expected more than %d", large, normal)
+	}
+}
+
+func TestLongNameStillFitsAtStreetZoom(t *testing.T) {
+	if width := measureLabelWidth(t, "Koramangala 5th Block", firstLargeLabelZoom); width > maxLabelWidth {
+		t.Errorf("width = %d; expected at most %d", width, maxLabelWidth)
+	}
+}
+
+func measureLabelWidth(t *testing.T, name string, zoom maptile.Zoom) int {
+	canvas, err := newCanvas(Key{Tile: findTile(kothrud, zoom)})
+	requireNoError(t, err)
+	return canvas.layOutLabel(gazetteer.Label{Name: name, Point: kothrud}).box.Dx()
+}
+
 func TestMoreImportantLabelWinsAnOverlap(t *testing.T) {
 	first := placeLabel{text: "Pune", box: image.Rect(0, 0, 100, 40)}
 	second := placeLabel{text: "Kasba Peth", box: image.Rect(50, 10, 200, 50)}

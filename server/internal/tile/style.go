@@ -13,15 +13,15 @@ type palette struct {
 var lightPalette = palette{
 	ground: parseRGB(0xEEF2EA), countryside: parseRGB(0xE2EDD9), park: parseRGB(0xD5E8C9),
 	building: parseRGB(0xE3E6E0), water: parseRGB(0xB5D3F3),
-	settlement: color.NRGBA{R: 0xFF, G: 0xFF, B: 0xFC, A: 0x80}, grid: color.NRGBA{R: 0x5F, G: 0x66, B: 0x73, A: 0x28},
-	road: parseRGB(0xFFFFFF), roadCasing: parseRGB(0xD7DCDA), railway: parseRGB(0xC6CCCC),
+	settlement: color.NRGBA{R: 0xFF, G: 0xFF, B: 0xFC, A: 0xA0}, grid: color.NRGBA{R: 0x5F, G: 0x66, B: 0x73, A: 0x3C},
+	road: parseRGB(0xFFFFFF), roadCasing: parseRGB(0xC8D0CE), railway: parseRGB(0xB9C0C2),
 	dot: parseRGB(0xA3ABB0), townLabel: parseRGB(0x374151), label: parseRGB(0x5F6673), labelHalo: parseRGB(0xF8FAF6),
 }
 
 var darkPalette = palette{
 	ground: parseRGB(0x1A2230), countryside: parseRGB(0x172629), park: parseRGB(0x1B3230),
 	building: parseRGB(0x222B3B), water: parseRGB(0x16365C),
-	settlement: color.NRGBA{R: 0x7F, G: 0x93, B: 0xB5, A: 0x14}, grid: color.NRGBA{R: 0xA9, G: 0xB1, B: 0xBF, A: 0x24},
+	settlement: color.NRGBA{R: 0x7F, G: 0x93, B: 0xB5, A: 0x14}, grid: color.NRGBA{R: 0xA9, G: 0xB1, B: 0xBF, A: 0x30},
 	road: parseRGB(0x3A4659), roadCasing: parseRGB(0x161D29), railway: parseRGB(0x333E4F),
 	dot: parseRGB(0x5F6B7E), townLabel: parseRGB(0xE5E7EB), label: parseRGB(0xA9B1BF), labelHalo: parseRGB(0x161D29),
 }
