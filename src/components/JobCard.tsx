@@ -65,7 +65,11 @@ export function JobCard({ job, onPress, action, isCompact }: JobCardProps) {
           {job.match_pct !== undefined && <MatchRing percent={job.match_pct} />}
         </Row>
         <Row isSpread isWrapping gap="xs">
-          <Text variant="label" color="success" style={styles.salary}>
+          <Text
+            variant="label"
+            color="success"
+            style={!isCompact && styles.salary}
+          >
             {formatSalaryRange(job.salary_min, job.salary_max)}
             <Text variant="meta" color="textSecondary">
               {' '}

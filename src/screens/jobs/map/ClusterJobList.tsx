@@ -73,7 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    height: '70%',
+    height: '75%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,

@@ -15,7 +15,7 @@ import {
 import { HomeMarker } from '../../../components/map/markers';
 import { useBottomClearance } from '../../../components/Screen';
 import type { MapHandle, MapMarker, Viewport } from '../../../services/map';
-import { spacing } from '../../../theme';
+import { sizes, spacing, useIsSmallScreen } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 import {
   getPinPosition,
@@ -49,6 +49,7 @@ export function JobMap({
 }) {
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance() - spacing.sm;
+  const isSmallScreen = useIsSmallScreen();
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport>();
   const search = { ...area, ...filters };
@@ -115,9 +116,10 @@ export function JobMap({
       bounds={radiusBounds}
       padding={{
         top: spacing.lg,
-        right: spacing.xl,
+        // On a small screen, the buttons would cover the pins at the edge of the circle.
+        right: isSmallScreen ? sizes.touchTarget + spacing.lg : spacing.xl,
         bottom: bottomClearance,
-        left: spacing.xl,
+        left: isSmallScreen ? spacing.lg : spacing.xl,
       }}
       circle={circle}
       markers={[homeMarker, ...clusters.map(toMarker)]}

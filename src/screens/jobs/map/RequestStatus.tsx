@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errors';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { radius, sizes, spacing, useTheme } from '../../../theme';
 
 /** A small card over the map for a query that has no data: loading, offline, or failed with Retry. */
 export function RequestStatus({ query }: { query: UseQueryResult }) {
@@ -36,8 +36,9 @@ export function RequestStatus({ query }: { query: UseQueryResult }) {
           {isOffline ? t('map:offline') : getErrorMessage(query.error)}
         </Text>
         {!isOffline && (
-          <Button
-            variant="text"
+          <IconButton
+            icon="refresh"
+            color="link"
             label={t('common:action.retry')}
             onPress={query.refetch}
           />
@@ -48,7 +49,11 @@ export function RequestStatus({ query }: { query: UseQueryResult }) {
 }
 
 const styles = StyleSheet.create({
-  loading: { alignSelf: 'center', padding: spacing.md },
+  loading: {
+    alignSelf: 'center',
+    padding: spacing.md,
+    borderRadius: radius.pill,
+  },
   alert: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
