@@ -73,7 +73,11 @@ export function JobSummary({ detail, home }: JobSummaryProps) {
       <Row isWrapping gap="xs">
         <Badge tone="success" label={`${salary} ${t('common:perMonth')}`} />
         <Badge tone="info" label={t(`common:jobType.${job.job_type}`)} />
-        <Badge label={t('jobs:detail.openings', { count: detail.openings })} />
+        {job.status === 'open' && (
+          <Badge
+            label={t('jobs:detail.openings', { count: detail.openings })}
+          />
+        )}
       </Row>
     </Column>
   );

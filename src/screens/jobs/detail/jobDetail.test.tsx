@@ -105,6 +105,13 @@ test('a closed job offers no Apply', async () => {
   expect(screen.queryByText('Apply now')).toBeNull();
 });
 
+test('a closed job shows no openings', async () => {
+  renderDetail({ card: buildJobCard({ status: 'closed' }) });
+
+  await screen.findByText(/This job is closed/);
+  expect(screen.queryByText(/opening/)).toBeNull();
+});
+
 test('shows the refusal of an application', async () => {
   renderDetail(
     {},
