@@ -72,7 +72,7 @@ function PayoutSkeleton() {
     <Skeleton>
       <Card>
         <Column gap="md" style={styles.summary}>
-          <SkeletonBlock width={60} height={60} />
+          <SkeletonBlock isRound width={60} height={60} />
           <SkeletonBlock width="30%" height={28} />
           <SkeletonBlock width="70%" />
         </Column>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePayouts } from '../../api/payouts';
 import { useReferrals } from '../../api/referrals';
@@ -8,21 +9,12 @@ import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { BalanceCard } from './BalanceCard';
 import { PayoutCard } from './PayoutCard';
 import { ReferralCodeCard } from './ReferralCodeCard';
 import { ReferralList } from './ReferralList';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={160} />
-    <SkeletonBlock height={128} />
-    <SkeletonBlock width="40%" height={22} />
-    <SkeletonBlock height={180} />
-  </Skeleton>
-);
+import { ReferSkeleton } from './ReferSkeleton';
 
 export function ReferScreen() {
   const { t } = useTranslation();
@@ -47,6 +39,7 @@ export function ReferScreen() {
       icon="history"
       label={t('wallet:history.open')}
       onPress={() => navigation.navigate('WalletHistory')}
+      style={styles.history}
     />
   );
   return (
@@ -54,7 +47,7 @@ export function ReferScreen() {
       header={<TabHeader title={t('wallet:title')} action={historyButton} />}
       query={walletQuery}
     >
-      <QueryView query={walletQuery} skeleton={skeleton}>
+      <QueryView query={walletQuery} skeleton={<ReferSkeleton />}>
         {wallet => (
           <ScrollContent refreshControl={refreshControl}>
             <BalanceCard wallet={wallet} />
@@ -69,3 +62,5 @@ export function ReferScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ history: { paddingRight: 0 } });

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { RequestError } from '../../components/ErrorMessage';
 import { ListRow, ListSection } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { SkeletonBlock } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useDialog } from '../../components/useDialog';
 import { ReferralRow } from './ReferralRow';
 import { ReferralSheet } from './ReferralSheet';
+import { ReferralRowsSkeleton } from './ReferSkeleton';
 
 export function ReferralList({
   query,
@@ -26,7 +26,7 @@ export function ReferralList({
       <Text role="heading" variant="section">
         {t('wallet:referral.title')}
       </Text>
-      <QueryView query={query} skeleton={<SkeletonBlock height={128} />}>
+      <QueryView query={query} skeleton={<ReferralRowsSkeleton />}>
         {({ pages }) =>
           pages[0].items.length === 0 ? (
             <HowItWorks />

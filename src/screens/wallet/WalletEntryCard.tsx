@@ -10,7 +10,7 @@ import { formatRupees } from '../../utils/format';
 
 const kindIcons: Record<WalletEntryKind, IconName> = {
   referral: 'gift-outline',
-  payout: 'bank-transfer-out',
+  payout: 'arrow-top-right',
   reversal: 'cash-refund',
 };
 
