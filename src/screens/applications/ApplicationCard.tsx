@@ -74,7 +74,7 @@ function ApplicationSummary({ application }: { application: Application }) {
               variant="meta"
               color="textSecondary"
               numberOfLines={1}
-              style={styles.company}
+              style={styles.shrinking}
             >
               {job.company_name}
             </Text>
@@ -84,12 +84,14 @@ function ApplicationSummary({ application }: { application: Application }) {
           </Row>
         </Column>
       </Row>
-      <Row isWrapping>
-        <StageBadge stage={application.stage} />
-        {job.status === 'closed' && (
-          <Badge icon="lock-outline" label={t('jobs:card.closed')} />
-        )}
-        <Text variant="meta" color="textSecondary" style={styles.age}>
+      <Row isSpread isWrapping>
+        <Row isWrapping style={styles.shrinking}>
+          <StageBadge stage={application.stage} />
+          {job.status === 'closed' && (
+            <Badge icon="lock-outline" label={t('jobs:card.closed')} />
+          )}
+        </Row>
+        <Text variant="meta" color="textSecondary">
           {t('applications:updated', {
             age: formatTimeAgo(t, application.updated_at),
           })}
@@ -101,6 +103,5 @@ function ApplicationSummary({ application }: { application: Application }) {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
-  company: { flexShrink: 1 },
-  age: { marginLeft: 'auto' },
+  shrinking: { flexShrink: 1 },
 });

@@ -50,7 +50,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
         </Text>
       </Row>
       {invite.job && <SeekerJobCard job={invite.job} />}
-      <Row isWrapping>
+      <Row isWrapping style={styles.actions}>
         <Button
           variant="neutral"
           label={t('applications:invite.decline')}
@@ -73,12 +73,14 @@ export function InviteCard({ invite }: { invite: Invite }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  // The job card keeps its full width, which its badges need in large text.
   invite: {
-    padding: spacing.sm,
-    borderRadius: radius.card + spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
-  heading: { paddingHorizontal: spacing.xs },
+  heading: { paddingHorizontal: spacing.md },
+  actions: { paddingHorizontal: spacing.sm },
   decline: { flexGrow: 1 },
   accept: { flexGrow: 2 },
 }));
