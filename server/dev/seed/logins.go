@@ -57,8 +57,9 @@ func addTestLogins(ctx context.Context, server *app.App, fakes fake.Services) er
 
 	for index, stage := range []string{"interviewed", "shortlisted", ""} {
 		s.moveStage(recruiter, s.apply(s.addFriend(index, referralCode), salesJobID), stage)
+		advanceDays(1)
 	}
-	advanceDays(4)
+	advanceDays(1)
 	s.apply(s.addFriend(3, referralCode), salesJobID)
 	s.addFriend(4, referralCode)
 	s.apply(seeker, billingJobID)
