@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { openCompany, signInStaff } from '../e2e/support/backOffice';
+import {
+  confirmWithReason,
+  openCompany,
+  signInStaff,
+} from '../e2e/support/backOffice';
 import {
   applyToJob,
   changeStage,
@@ -43,13 +47,14 @@ test.describe('on a laptop', () => {
     await sheet.add('company');
     await page.getByRole('button', { name: 'Return' }).click();
     await sheet.add('return dialog');
-    for (const tab of ['jobs', 'feedback']) {
-      await page.goto(
-        `${server.backofficeUrl}/companies/${job.company_id}?tab=${tab}`,
-      );
-      await page.getByRole('table').scrollIntoViewIfNeeded();
-      await sheet.add(`company ${tab}`);
-    }
+    await page.goto(
+      `${server.backofficeUrl}/companies/${job.company_id}?tab=feedback`,
+    );
+    await sheet.add('company feedback');
+    await page.getByRole('button', { name: 'Void' }).click();
+    await confirmWithReason(page, 'Void', 'The interview did not happen');
+    await page.getByRole('status').waitFor();
+    await sheet.add('feedback voided');
     for (const path of ['payouts', 'referrals', 'audit', 'disputes']) {
       await page.goto(`${server.backofficeUrl}/${path}`);
       await sheet.add(path);

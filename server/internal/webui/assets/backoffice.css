@@ -200,12 +200,9 @@ td .badge,
   font-size: 1.5rem;
 }
 .facts {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
   gap: 16px 32px;
-}
-.facts > div {
-  flex-grow: 1;
 }
 .facts dt {
   color: var(--text-secondary);

@@ -32,7 +32,7 @@ export function CandidateSummary({
       <Row gap="md">
         <Avatar name={candidate.name} imagePath={candidate.photo_url} />
         <Column isFlexible>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={1}>
             {candidate.name || t('hiring:candidate.deleted')}
           </Text>
           {candidate.name ? (
@@ -68,5 +68,5 @@ export function CandidateSummary({
 
 const styles = StyleSheet.create({
   // A long skill is truncated to this width before the status moves to the next line.
-  skill: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+  skill: { flexGrow: 1, flexBasis: 80, minWidth: 0 },
 });
