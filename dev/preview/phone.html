@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
