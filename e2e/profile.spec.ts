@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 import { pickFromGallery } from './support/flows';
 import type { Phone } from './support/phone';
 
-const UPLOADED_IMAGE = 'img[src*="/uploads/"]';
+const UPLOADED_IMAGE = 'img[src^="data:image/jpeg"]';
 
 async function pickPhoto(phone: Phone, buffer: Buffer) {
   await phone.tap('Profile', 'tab');

@@ -3,6 +3,10 @@ import './failOnConsole';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { FakeFileReader } from './FakeFileReader';
+
+global.FileReader = FakeFileReader;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

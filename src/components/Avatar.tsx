@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { usePhotoUri } from '../api/photos';
 import { useServices } from '../context/ServicesContext';
 import { fonts, useTheme } from '../theme';
 import { Text } from './Text';
@@ -23,22 +24,25 @@ export function Avatar({
 }: AvatarProps) {
   const { apiUrl } = useServices();
   const { avatarColors } = useTheme();
-  const [failedPath, setFailedPath] = useState<string>();
+  const isPerson = shape === 'round';
+  const photoUri = usePhotoUri(isPerson ? imagePath : undefined);
+  const uri = isPerson ? photoUri : imagePath && apiUrl + imagePath;
+  const [failedUri, setFailedUri] = useState<string>();
   const { fill, text } = avatarColors[hashText(name) % avatarColors.length];
   const frame = {
     width: size,
     height: size,
-    borderRadius: size * (shape === 'round' ? 0.5 : 0.27),
+    borderRadius: size * (isPerson ? 0.5 : 0.27),
     backgroundColor: fill,
   };
 
   return (
     <View aria-hidden style={[styles.avatar, frame]}>
-      {imagePath && imagePath !== failedPath ? (
+      {uri && uri !== failedUri ? (
         <Image
-          source={{ uri: apiUrl + imagePath }}
+          source={{ uri }}
           style={frame}
-          onError={() => setFailedPath(imagePath)}
+          onError={() => setFailedUri(uri)}
         />
       ) : (
         <Text
