@@ -102,6 +102,16 @@ func TestCardsKeepTheRequestOrderAndOmitHiddenJobs(t *testing.T) {
 	expectCards(t, decode[api.JobCardPage](reply, 200).Items, second, first)
 }
 
+func TestSearchCardEqualsDetailCard(t *testing.T) {
+	server := startServer(t)
+	seeker := server.createSeeker()
+	job := server.createRecruiter().publishJob(object{"title": "Cook  (रात)", "job_type": "contract", "perks": []string{"meals", "Free tea"}})
+	seeker.put("/saved-jobs/"+job.ID.String(), nil).expectStatus(204)
+	seeker.apply(job.ID)
+
+	expectEqual(t, seeker.searchJobs("").Items, []api.JobCard{seeker.getJobDetail(job.ID).Card})
+}
+
 func TestDetailListEqualsSingleDetail(t *testing.T) {
 	server := startServer(t)
 	job, seeker := server.createRecruiter().publishJob(), server.createSeeker()

@@ -42,26 +42,31 @@ type CardPage struct {
 }
 
 // Search returns one page of the jobs that meet criteria, with distances from its centre.
-func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, pageRequest paging.Request) (CardPage, error) {
-	request, err := s.prepareRequest(ctx, seekerID)
+func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, request paging.Request) (CardPage, error) {
+	builder, err := s.newCardBuilder(ctx, seekerID)
 	if err != nil {
 		return CardPage{}, err
 	}
-	seeker := request.seeker
+	seeker := builder.seeker
 	filter, err := criteria.toFilter(seeker.Home(), seeker.RadiusKm)
 	if err != nil {
 		return CardPage{}, err
 	}
-	page, err := request.view.SearchJobs(search.JobQuery{
-		Filter: filter, Sort: sort, Page: pageRequest,
+	page, err := builder.view.SearchJobs(search.JobQuery{
+		Filter: filter, Sort: sort, Page: request,
 		Seeker: search.Seeker{Skills: seeker.Skills, ExperienceYears: seeker.ExperienceYears, ExpectedSalary: seeker.ExpectedSalary},
 	})
 	if err != nil {
 		return CardPage{}, err
 	}
-	request.origin = &filter.Circle.Centre
-	cards, err := s.readCards(ctx, request, page.IDs)
-	return CardPage{Page: paging.Page[Card]{Items: cards, NextCursor: page.NextCursor}, TotalCount: page.TotalCount}, err
+	builder.origin = &filter.Circle.Centre
+	cards := make([]Card, 0, len(page.IDs))
+	for _, job := range builder.view.ListListings(page.IDs) {
+		if card := builder.buildCard(job, true); card.IsOpen {
+			cards = append(cards, card)
+		}
+	}
+	return CardPage{Page: paging.Page[Card]{Items: cards, NextCursor: page.NextCursor}, TotalCount: page.TotalCount}, nil
 }
 
 // CountByRadius counts the jobs that meet criteria for every radius up to the largest.

@@ -1,16 +1,16 @@
 -- name: ListPublishedJobs :many
 SELECT j.id, j.company_id, j.status, j.title, j.job_type, j.salary_min, j.salary_max, j.lat, j.lng, j.location_label, j.perks,
-    j.skills, j.min_experience, j.openings, j.published_at::timestamptz AS published_at,
-    (CASE WHEN @includes_description::boolean THEN j.description ELSE '' END)::text AS description,
-    (s.job_id IS NOT NULL)::boolean AS is_saved,
-    a.id AS application_id
+    j.skills, j.min_experience, j.openings, j.published_at::timestamptz AS published_at, j.description,
+    EXISTS (SELECT 1 FROM invites i WHERE i.job_id = j.id AND i.seeker_id = @seeker_id) AS is_invited
 FROM jobs j
-LEFT JOIN saved_jobs s ON s.job_id = j.id AND s.seeker_id = @seeker_id
-LEFT JOIN applications a ON a.job_id = j.id AND a.seeker_id = @seeker_id
-WHERE j.id = ANY(@ids::uuid[]) AND j.status <> 'draft';
+WHERE j.id = ANY(@ids::uuid[]) AND j.status <> 'draft'
+ORDER BY array_position(@ids::uuid[], j.id);
 
--- name: ListInvitedJobIDs :many
-SELECT job_id FROM invites WHERE seeker_id = @seeker_id AND job_id = ANY(@job_ids::uuid[]);
+-- GetSeekerActivity returns applied_job_ids and application_ids as parallel arrays.
+-- name: GetSeekerActivity :one
+SELECT ARRAY(SELECT s.job_id FROM saved_jobs s WHERE s.seeker_id = @seeker_id)::uuid[] AS saved_job_ids,
+    array_agg(a.job_id)::uuid[] AS applied_job_ids, array_agg(a.id)::uuid[] AS application_ids
+FROM applications a WHERE a.seeker_id = @seeker_id;
 
 -- name: InsertSavedJob :exec
 INSERT INTO saved_jobs (seeker_id, job_id, created_at) VALUES (@seeker_id, @job_id, @now) ON CONFLICT DO NOTHING;

@@ -53,8 +53,8 @@ func toJobCard(card feed.Card) api.JobCard {
 		JobType:       api.JobType(card.JobType),
 		SalaryMin:     card.SalaryMin,
 		SalaryMax:     card.SalaryMax,
-		Lat:           card.Lat,
-		Lng:           card.Lng,
+		Lat:           card.Point.Lat,
+		Lng:           card.Point.Lng,
 		LocationLabel: card.LocationLabel,
 		DistanceKm:    toOptionalKm(card.Distance),
 		MatchPct:      card.MatchPct,
@@ -63,7 +63,7 @@ func toJobCard(card feed.Card) api.JobCard {
 		IsSaved:       card.IsSaved,
 		HasApplied:    card.ApplicationID != nil,
 	}
-	if card.IsOpen() {
+	if card.IsOpen {
 		converted.Status = api.JobStatusOpen
 	}
 	if card.Trip != nil {

@@ -23,6 +23,7 @@ type Company struct {
 // companyRow is a Company with what only the index needs.
 type companyRow struct {
 	Company
+	id       uuid.UUID
 	nameTerm termID
 	// expiry is the Unix microsecond at which the oldest rating stops counting.
 	expiry int64
@@ -69,11 +70,11 @@ func (t *companyTable) findVerified(id uuid.UUID) (index int32, isVerified bool)
 	return index, found && t.rows[index].IsVerified
 }
 
-func (t *companyTable) put(id uuid.UUID, row companyRow) {
-	index, found := t.indexByID[id]
+func (t *companyTable) put(row companyRow) {
+	index, found := t.indexByID[row.id]
 	if !found {
 		index = int32(len(t.rows))
-		t.indexByID[id] = index
+		t.indexByID[row.id] = index
 		t.rows, t.grades, t.names = append(t.rows, companyRow{}), append(t.grades, 0), append(t.names, 0)
 	}
 	t.rows[index], t.grades[index], t.names[index] = row, computeGrade(row.Feedback), row.nameTerm
@@ -89,10 +90,10 @@ func (t *companyTable) listExpired(now time.Time) []uuid.UUID {
 	}
 	var expiredIDs []uuid.UUID
 	t.earliestExpiry = never
-	for id, index := range t.indexByID {
-		t.earliestExpiry = min(t.earliestExpiry, t.rows[index].expiry)
-		if t.rows[index].expiry <= now.UnixMicro() {
-			expiredIDs = append(expiredIDs, id)
+	for _, row := range t.rows {
+		t.earliestExpiry = min(t.earliestExpiry, row.expiry)
+		if row.expiry <= now.UnixMicro() {
+			expiredIDs = append(expiredIDs, row.id)
 		}
 	}
 	return expiredIDs

@@ -34,7 +34,7 @@ func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
 		companies: &c.companies,
 	}
 	for _, jobType := range filter.JobTypes {
-		matcher.jobTypeBits |= getJobTypeBit(jobType)
+		matcher.jobTypeBits |= 1 << getJobTypeIndex(jobType)
 	}
 	return c.jobs.scan(filter.Circle, matcher.keepMatches)
 }
@@ -43,7 +43,7 @@ func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
 func (m *jobMatcher) keepMatches(source *cell, hits []int) []int {
 	entries := source.entries
 	if m.jobTypeBits != 0 {
-		hits = keepHits(hits, func(index int) bool { return entries[index].jobTypeBit&m.jobTypeBits != 0 })
+		hits = keepHits(hits, func(index int) bool { return m.jobTypeBits>>entries[index].jobTypeIndex&1 == 1 })
 	}
 	if m.minSalary > 0 {
 		hits = keepHits(hits, func(index int) bool { return entries[index].salary >= m.minSalary })

@@ -14,8 +14,9 @@ const (
 	cellDegrees = 0.02
 	// cellRadiusKm exceeds half the diagonal of a cell at the equator, where cells are widest.
 	cellRadiusKm = 1.6
-	// maxTermCount is what entry.termCount can hold. A valid job has at most half as many terms.
-	maxTermCount = math.MaxUint8
+	// maxTermCount limits the skills, the title words and the perks of an entry, so that entry.termCount
+	// can hold the first two. A valid job has at most half as many of each.
+	maxTermCount = math.MaxUint8 / 2
 )
 
 // entry is what a scan reads of each job or seeker in range.
@@ -28,7 +29,7 @@ type entry struct {
 	companyIndex int32
 	// experienceYears is min_experience for a job.
 	experienceYears uint8
-	jobTypeBit      uint8
+	jobTypeIndex    uint8
 	skillCount      uint8
 	termCount       uint8
 }
@@ -43,11 +44,12 @@ type identity struct {
 type cell struct {
 	column int16
 	centre geo.Vector
-	// entries, vectors and identities are parallel, so that a scan reads only the memory that it needs.
-	entries    []entry
-	vectors    []geo.Vector
-	identities []identity
-	// terms holds, for each entry, its skills and then the words of its title.
+	// The next four slices are parallel, so that a scan reads only the memory that it needs.
+	entries       []entry
+	vectors       []geo.Vector
+	identities    []identity
+	listingFields []listingFields
+	// terms holds, for each entry, its skills, the words of its title and its perks.
 	terms           []termID
 	unusedTermCount int
 }
@@ -94,41 +96,64 @@ func (g *grid) findOrAddCell(key cellKey) *cell {
 	return &cells[index]
 }
 
-// add inserts an id that the grid does not hold. The first skillCount of terms are its skills.
-func (g *grid) add(who identity, row entry, terms []termID, skillCount int) {
-	key := getCellKey(who.point.Lat, who.point.Lng)
-	target := g.findOrAddCell(key)
-	terms = terms[:min(len(terms), maxTermCount)]
-	skills := terms[:min(len(terms), skillCount)]
-	row.skillSignature = computeSignature(skills)
-	row.termOffset, row.termCount, row.skillCount = uint32(len(target.terms)), uint8(len(terms)), uint8(len(skills))
+// record is a job or seeker to add. add derives the counts, the offset and the signature from the three slices.
+type record struct {
+	identity
+	entry
+	listingFields
+	skills, titleWords, perks []termID
+}
 
-	g.locations[who.id] = location{key: key, index: int32(len(target.entries))}
+// add inserts an id that the grid does not hold.
+func (g *grid) add(source *record) {
+	key := getCellKey(source.point.Lat, source.point.Lng)
+	target := g.findOrAddCell(key)
+	skills, titleWords, perks := truncateTerms(source.skills), truncateTerms(source.titleWords), truncateTerms(source.perks)
+	row, fields := source.entry, source.listingFields
+	row.skillSignature, row.termOffset = computeSignature(skills), uint32(len(target.terms))
+	row.skillCount, row.termCount, fields.perkCount = uint8(len(skills)), uint8(len(skills)+len(titleWords)), uint8(len(perks))
+
+	g.locations[source.id] = location{key: key, index: int32(len(target.entries))}
 	target.entries = append(target.entries, row)
-	target.vectors = append(target.vectors, who.point.Vector())
-	target.identities = append(target.identities, who)
-	target.terms = append(target.terms, terms...)
+	target.vectors = append(target.vectors, source.point.Vector())
+	target.identities = append(target.identities, source.identity)
+	target.listingFields = append(target.listingFields, fields)
+	target.terms = append(append(append(target.terms, skills...), titleWords...), perks...)
+}
+
+func truncateTerms(terms []termID) []termID { return terms[:min(len(terms), maxTermCount)] }
+
+// find returns the cell that holds id, and its index there.
+func (g *grid) find(id uuid.UUID) (source *cell, index int32, found bool) {
+	slot, found := g.locations[id]
+	if !found {
+		return nil, 0, false
+	}
+	cells := g.rows[slot.key.row]
+	return &cells[findColumn(cells, slot.key.column)], slot.index, true
 }
 
 // remove deletes id, if the grid holds it, by moving the last entry of its cell into its slot.
 func (g *grid) remove(id uuid.UUID) {
-	slot, found := g.locations[id]
+	target, index, found := g.find(id)
 	if !found {
 		return
 	}
-	target := g.findOrAddCell(slot.key)
-	last := len(target.entries) - 1
-	target.unusedTermCount += int(target.entries[slot.index].termCount)
-	target.entries[slot.index] = target.entries[last]
-	target.vectors[slot.index] = target.vectors[last]
-	target.identities[slot.index] = target.identities[last]
-	g.locations[target.identities[last].id] = slot
+	g.locations[target.identities[len(target.identities)-1].id] = g.locations[id]
 	delete(g.locations, id)
-	target.entries, target.vectors, target.identities = target.entries[:last], target.vectors[:last], target.identities[:last]
+	target.unusedTermCount += len(target.getTermsAndPerks(int(index)))
+	target.entries, target.vectors = swapRemove(target.entries, index), swapRemove(target.vectors, index)
+	target.identities, target.listingFields = swapRemove(target.identities, index), swapRemove(target.listingFields, index)
 
 	if target.unusedTermCount > len(target.terms)/2 {
 		target.compact()
 	}
+}
+
+func swapRemove[Item any](items []Item, index int32) []Item {
+	last := len(items) - 1
+	items[index] = items[last]
+	return items[:last]
 }
 
 func (g *grid) compact() {
@@ -143,15 +168,21 @@ func (g *grid) compact() {
 func (c *cell) compact() {
 	terms := make([]termID, 0, len(c.terms)-c.unusedTermCount)
 	for index := range c.entries {
-		row := &c.entries[index]
 		offset := uint32(len(terms))
-		terms = append(terms, c.getTerms(row)...)
-		row.termOffset = offset
+		terms = append(terms, c.getTermsAndPerks(index)...)
+		c.entries[index].termOffset = offset
 	}
 	c.entries, c.vectors, c.identities = slices.Clone(c.entries), slices.Clone(c.vectors), slices.Clone(c.identities)
+	c.listingFields = slices.Clone(c.listingFields)
 	c.terms, c.unusedTermCount = terms, 0
 }
 
+func (c *cell) getTermsAndPerks(index int) []termID {
+	row := &c.entries[index]
+	return c.terms[row.termOffset:][:int(row.termCount)+int(c.listingFields[index].perkCount)]
+}
+
+// getTerms returns the skills and the title words.
 func (c *cell) getTerms(row *entry) []termID { return c.terms[row.termOffset:][:row.termCount] }
 
 func (c *cell) getSkills(row *entry) []termID { return c.terms[row.termOffset:][:row.skillCount] }

@@ -23,7 +23,7 @@ func (v *vocabulary) findKeywords(query string) []termSet {
 	query = textinput.CleanLine(query)
 	words := splitTokens(query)
 	if len(words) == 0 && query != "" {
-		return []termSet{newTermSet(v.termCount)} // Symbols alone match nothing.
+		return []termSet{newTermSet(len(v.texts))} // Symbols alone match nothing.
 	}
 	var sets []termSet
 	for index, word := range words {
@@ -31,7 +31,7 @@ func (v *vocabulary) findKeywords(query string) []termSet {
 		if len(words) > 1 && slices.Contains(stopWords, word) {
 			continue
 		}
-		terms := newTermSet(v.termCount)
+		terms := newTermSet(len(v.texts))
 		terms.add(v.termsByToken[word]...)
 		if singular, isPlural := strings.CutSuffix(word, "s"); isPlural && len(singular) >= minSingularLength {
 			terms.add(v.termsByToken[singular]...)

@@ -15,7 +15,8 @@ import (
 var (
 	titles       = []string{"Delivery Partner", "Store Cashier", "Cook (night shift)", "रसोइया", "Store Keeper"}
 	companyNames = []string{"Sahyadri Mart", "Deccan Stores", "Cookwell"}
-	jobTypes     = []store.JobType{store.JobTypeFullTime, store.JobTypePartTime, store.JobTypeInternship, store.JobTypeContract}
+	labels       = []string{"Kothrud, Pune", "Baner, Pune", ""}
+	perkLists    = [][]string{{}, {"meals"}, {"meals", "Free tea"}, {"Free tea", "meals"}, {"Cook"}}
 )
 
 // model changes a fixture at random. Its values come from small sets, so that ties are common.
@@ -86,9 +87,11 @@ func (m *model) addJob() {
 func (m *model) editJob(id uuid.UUID) {
 	point, publishedAt := m.drawPoint(), m.clock.now.Add(time.Duration(m.random.IntN(20))*time.Microsecond)
 	m.execute(`
-		UPDATE jobs SET lat = $2, lng = $3, title = $4, skills = $5, salary_max = $6, min_experience = $7, job_type = $8, published_at = $9
+		UPDATE jobs SET lat = $2, lng = $3, title = $4, skills = $5, salary_max = $6, min_experience = $7, job_type = $8, published_at = $9,
+			salary_min = $10, location_label = $11, perks = $12
 		WHERE id = $1`,
-		id, point.Lat, point.Lng, pick(m, titles), m.drawSkills(), m.drawSalary(), m.random.IntN(4), pick(m, jobTypes), publishedAt)
+		id, point.Lat, point.Lng, pick(m, titles), m.drawSkills(), m.drawSalary(), m.random.IntN(4), pick(m, jobTypes), publishedAt,
+		m.random.IntN(10000), pick(m, labels), pick(m, perkLists))
 }
 
 func (m *model) addSeeker() {

@@ -1,6 +1,8 @@
 package search
 
 import (
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -27,7 +29,8 @@ WHERE id = ANY(ARRAY(
     UNION SELECT company_id FROM interview_feedback WHERE ` + isChanged + `
 ) || $3::uuid[])`
 
-	jobColumns = `id, status = 'open', company_id, lat, lng, job_type::text, min_experience, salary_max, published_at, title, skills`
+	jobColumns = `id, status = 'open', company_id, lat, lng, job_type::text, min_experience, salary_min, salary_max,
+    published_at, title, location_label, skills, perks`
 
 	// The second part reads the open jobs of each changed company, which may have gained or lost its verification.
 	// A load, whose $1 is zero, reads every job in the first part.
@@ -71,72 +74,63 @@ func (c *content) applyCompanies(rows pgx.Rows) error {
 	)
 	targets := []any{&id, &row.Name, &row.LogoID, &row.IsVerified, &row.Feedback.RatingSum, &row.Feedback.RatingCount, &oldestRatedAt}
 	return c.applyRows(rows, targets, func() {
-		row.nameTerm, row.expiry = c.vocabulary.internText(row.Name), never
+		row.id, row.nameTerm, row.expiry = id.Bytes, c.vocabulary.internText(row.Name), never
 		if oldestRatedAt.Valid {
 			row.expiry = oldestRatedAt.Time.Add(ranking.FeedbackWindow).UnixMicro()
 		}
-		c.companies.put(id.Bytes, row)
+		c.companies.put(row)
 	})
 }
 
 func (c *content) applyJobs(rows pgx.Rows) error {
 	var (
-		id, companyID  pgtype.UUID
-		isOpen         bool
-		point          geo.Point
-		jobType, title string
-		row            entry
-		publishedAt    pgtype.Timestamptz
-		skills         []string
-		terms          []termID
+		job                           record
+		id, companyID                 pgtype.UUID
+		isOpen                        bool
+		jobType, title, locationLabel string
+		publishedAt                   pgtype.Timestamptz
+		skills, perks                 []string
 	)
-	targets := []any{&id, &isOpen, &companyID, &point.Lat, &point.Lng, &jobType, &row.experienceYears, &row.salary, &publishedAt, &title, &skills}
+	targets := []any{
+		&id, &isOpen, &companyID, &job.point.Lat, &job.point.Lng, &jobType, &job.experienceYears, &job.salaryMin, &job.salary,
+		&publishedAt, &title, &locationLabel, &skills, &perks,
+	}
 	return c.applyRows(rows, targets, func() {
 		c.jobs.remove(id.Bytes)
 		companyIndex, isVerified := c.companies.findVerified(companyID.Bytes)
 		if !isOpen || !isVerified {
 			return
 		}
-		row.companyIndex, row.jobTypeBit = companyIndex, getJobTypeBit(store.JobType(jobType))
-		terms = c.vocabulary.appendSkills(terms[:0], skills)
-		skillCount := len(terms)
-		terms = c.vocabulary.appendWords(terms, title)
-		c.jobs.add(identity{id: id.Bytes, point: point, publishedAtMicros: publishedAt.Time.UnixMicro()}, row, terms, skillCount)
+		job.id, job.companyIndex, job.publishedAtMicros = id.Bytes, companyIndex, publishedAt.Time.UnixMicro()
+		job.jobTypeIndex, job.locationLabel = getJobTypeIndex(store.JobType(jobType)), c.vocabulary.internLabel(locationLabel)
+		job.skills = appendTerms(job.skills[:0], skills, c.vocabulary.internSkill)
+		job.titleWords = appendTerms(job.titleWords[:0], strings.Fields(title), c.vocabulary.internText)
+		job.perks = appendTerms(job.perks[:0], perks, c.vocabulary.internLabel)
+		c.jobs.add(&job)
 	})
 }
 
 func (c *content) applySeekers(rows pgx.Rows) error {
 	var (
+		seeker         record
 		id             pgtype.UUID
 		isDiscoverable bool
 		lat, lng       pgtype.Float8
-		row            entry
 		skills         []string
-		terms          []termID
 	)
-	targets := []any{&id, &isDiscoverable, &lat, &lng, &row.experienceYears, &row.salary, &skills}
+	targets := []any{&id, &isDiscoverable, &lat, &lng, &seeker.experienceYears, &seeker.salary, &skills}
 	return c.applyRows(rows, targets, func() {
 		c.seekers.remove(id.Bytes)
 		if !isDiscoverable || !lat.Valid {
 			return
 		}
 		// The home itself never enters the index, so no query can reveal more than its cell.
-		point := geo.Point{Lat: lat.Float64, Lng: lng.Float64}.PrivacyCellCentre()
-		terms = c.vocabulary.appendSkills(terms[:0], skills)
-		c.seekers.add(identity{id: id.Bytes, point: point}, row, terms, len(terms))
+		seeker.id, seeker.point = id.Bytes, geo.Point{Lat: lat.Float64, Lng: lng.Float64}.PrivacyCellCentre()
+		seeker.skills = appendTerms(seeker.skills[:0], skills, c.vocabulary.internSkill)
+		c.seekers.add(&seeker)
 	})
 }
 
-func getJobTypeBit(jobType store.JobType) uint8 {
-	switch jobType {
-	case store.JobTypeFullTime:
-		return 1 << 0
-	case store.JobTypePartTime:
-		return 1 << 1
-	case store.JobTypeInternship:
-		return 1 << 2
-	case store.JobTypeContract:
-		return 1 << 3
-	}
-	return 0
-}
+var jobTypes = []store.JobType{store.JobTypeFullTime, store.JobTypePartTime, store.JobTypeInternship, store.JobTypeContract}
+
+func getJobTypeIndex(jobType store.JobType) uint8 { return uint8(slices.Index(jobTypes, jobType)) }

@@ -25,15 +25,17 @@ func buildMetro() (*content, func() []string) {
 	metro := newContent()
 	for range 50_000 {
 		feedback := ranking.Feedback{RatingSum: 5 + random.IntN(21), RatingCount: 5}
-		metro.companies.put(uuid.New(), companyRow{Company: Company{IsVerified: true, Feedback: feedback}})
+		metro.companies.put(companyRow{id: uuid.New(), Company: Company{IsVerified: true, Feedback: feedback}})
 	}
 	for range 150_000 {
 		point := geo.Point{Lat: kothrud.Lat + 0.09*random.NormFloat64(), Lng: kothrud.Lng + 0.09*random.NormFloat64()}
 		row := entry{companyIndex: random.Int32N(50_000), salary: random.Int32N(50_000), experienceYears: uint8(random.IntN(6))}
-		terms := metro.vocabulary.appendSkills(nil, drawSkills())
-		who := identity{id: uuid.New(), point: point, publishedAtMicros: random.Int64N(1e12)}
-		metro.jobs.add(who, row, terms, len(terms))
-		metro.seekers.add(who, row, terms, len(terms))
+		added := &record{
+			identity: identity{id: uuid.New(), point: point, publishedAtMicros: random.Int64N(1e12)},
+			entry:    row, skills: appendTerms(nil, drawSkills(), metro.vocabulary.internSkill),
+		}
+		metro.jobs.add(added)
+		metro.seekers.add(added)
 	}
 	metro.jobs.compact()
 	metro.seekers.compact()

@@ -2,7 +2,7 @@ package search
 
 import "math/bits"
 
-// termID numbers a skill, a word of a title or a company name in the vocabulary.
+// termID numbers a skill, a word of a title, a company name, a perk or a location label in the vocabulary.
 type termID uint32
 
 // termSet is a bit set of terms.

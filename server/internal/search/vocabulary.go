@@ -10,8 +10,10 @@ import (
 
 // vocabulary numbers terms, and finds them by their tokens. It only grows until the next load.
 type vocabulary struct {
-	termCount   int
+	// texts holds the text of each term. That of a skill is one of its stored names.
+	texts       []string
 	byText      map[string]termID
+	byLabel     map[string]termID
 	bySkillKey  map[string]termID
 	bySkillName map[string]termID
 
@@ -22,6 +24,7 @@ type vocabulary struct {
 func newVocabulary() vocabulary {
 	return vocabulary{
 		byText:          map[string]termID{},
+		byLabel:         map[string]termID{},
 		bySkillKey:      map[string]termID{},
 		bySkillName:     map[string]termID{},
 		termsByToken:    map[string][]termID{},
@@ -29,9 +32,9 @@ func newVocabulary() vocabulary {
 	}
 }
 
-func (v *vocabulary) addTerm(searchableText string) termID {
-	term := termID(v.termCount)
-	v.termCount++
+func (v *vocabulary) addTerm(text, searchableText string) termID {
+	term := termID(len(v.texts))
+	v.texts = append(v.texts, text)
 	tokens := splitTokens(searchableText)
 	slices.Sort(tokens)
 	for _, token := range slices.Compact(tokens) {
@@ -48,8 +51,18 @@ func (v *vocabulary) internText(text string) termID {
 	term, found := v.byText[text]
 	if !found {
 		text = strings.Clone(text) // A word would otherwise keep its whole title in memory.
-		term = v.addTerm(text)
+		term = v.addTerm(text, text)
 		v.byText[text] = term
+	}
+	return term
+}
+
+// internLabel returns a term that no keyword matches.
+func (v *vocabulary) internLabel(text string) termID {
+	term, found := v.byLabel[text]
+	if !found {
+		term = v.addTerm(text, "")
+		v.byLabel[text] = term
 	}
 	return term
 }
@@ -62,25 +75,26 @@ func (v *vocabulary) internSkill(name string) termID {
 	key := skill.Key(name)
 	term, found := v.bySkillKey[key]
 	if !found {
-		term = v.addTerm(strings.Join(skill.ListTerms(name), " "))
+		term = v.addTerm(name, strings.Join(skill.ListTerms(name), " "))
 		v.bySkillKey[key] = term
 	}
 	v.bySkillName[name] = term
 	return term
 }
 
-func (v *vocabulary) appendWords(terms []termID, title string) []termID {
-	for word := range strings.FieldsSeq(title) {
-		terms = append(terms, v.internText(word))
+func appendTerms(terms []termID, texts []string, intern func(string) termID) []termID {
+	for _, text := range texts {
+		terms = append(terms, intern(text))
 	}
 	return terms
 }
 
-func (v *vocabulary) appendSkills(terms []termID, names []string) []termID {
-	for _, name := range names {
-		terms = append(terms, v.internSkill(name))
+func (v *vocabulary) listTexts(terms []termID) []string {
+	texts := make([]string, len(terms))
+	for index, term := range terms {
+		texts[index] = v.texts[term]
 	}
-	return terms
+	return texts
 }
 
 // skillFilter is the skills of a query.
@@ -97,7 +111,7 @@ func (v *vocabulary) findSkills(names []string) skillFilter {
 			terms = append(terms, term)
 		}
 	}
-	filter := skillFilter{termSet: newTermSet(v.termCount), signature: computeSignature(terms)}
+	filter := skillFilter{termSet: newTermSet(len(v.texts)), signature: computeSignature(terms)}
 	filter.add(terms...)
 	return filter
 }
