@@ -13,6 +13,7 @@ import { StageTimeline } from '../../components/StageTimeline';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatTimeAgo } from '../../utils/dates';
+import { NO_BREAK_SPACE } from '../../utils/format';
 import { CallRecruiterButton } from './CallRecruiterButton';
 
 /** Opens Job Detail. An application with an interview ahead also shows its timeline and the recruiter. */
@@ -79,7 +80,7 @@ function ApplicationSummary({ application }: { application: Application }) {
               {job.company_name}
             </Text>
             <Text variant="meta" color="textSecondary">
-              · {t('common:km', { distance })}
+              {`·${NO_BREAK_SPACE}${t('common:km', { distance })}`}
             </Text>
           </Row>
         </Column>
