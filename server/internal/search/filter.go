@@ -2,6 +2,7 @@ package search
 
 import (
 	"iter"
+	"slices"
 
 	"aaspaas/internal/geo"
 	"aaspaas/internal/store"
@@ -27,7 +28,11 @@ type jobMatcher struct {
 
 // scanJobs yields each cell in range with its jobs that pass filter.
 func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
-	matcher := jobMatcher{
+	return scanCells(slices.Values(c.jobs.listCells(filter.Circle)), filter.Circle.RadiusKm, c.newJobMatcher(filter).keepMatches)
+}
+
+func (c *content) newJobMatcher(filter JobFilter) *jobMatcher {
+	matcher := &jobMatcher{
 		minSalary: int32(filter.MinSalary),
 		keywords:  c.vocabulary.findKeywords(filter.Keywords),
 		bounds:    filter.Bounds,
@@ -36,7 +41,7 @@ func (c *content) scanJobs(filter JobFilter) iter.Seq2[nearCell, []int] {
 	for _, jobType := range filter.JobTypes {
 		matcher.jobTypeBits |= 1 << getJobTypeIndex(jobType)
 	}
-	return c.jobs.scan(filter.Circle, matcher.keepMatches)
+	return matcher
 }
 
 // keepMatches applies one test at a time, because a short loop is several times faster than one that holds every test.

@@ -2,6 +2,7 @@ package search
 
 import (
 	"fmt"
+	"iter"
 
 	"aaspaas/internal/paging"
 )
@@ -45,21 +46,24 @@ func (v View) SearchJobs(query JobQuery) (Page, error) {
 }
 
 // collectJobs offers the jobs that pass the filter to top, and returns their count.
-func (c *content) collectJobs(query JobQuery, top *topKeys) (totalCount int) {
-	var offer func(*topKeys, nearCell, []int)
-	switch query.Sort {
-	case SortNearest:
-		offer = offerNearest
-	case SortNewest:
-		offer = offerNewest
-	default:
-		offer = newScorer(c, query).offerBest
-	}
-	for near, hits := range c.scanJobs(query.Filter) {
-		totalCount += len(hits)
-		offer(top, near, hits)
-	}
-	return totalCount
+func (c *content) collectJobs(query JobQuery, top *topKeys) int {
+	circle, matcher, skills := query.Filter.Circle, c.newJobMatcher(query.Filter), c.vocabulary.findSkills(query.Seeker.Skills)
+	return collectInParallel(c.jobs.listCells(circle), top, func(cells iter.Seq[nearCell], top *topKeys) (totalCount int) {
+		var offer func(*topKeys, nearCell, []int)
+		switch query.Sort {
+		case SortNearest:
+			offer = offerNearest
+		case SortNewest:
+			offer = offerNewest
+		default:
+			offer = (&scorer{seeker: query.Seeker, skills: skills, radiusKm: circle.RadiusKm, companies: &c.companies}).offerBest
+		}
+		for near, hits := range scanCells(cells, circle.RadiusKm, matcher.keepMatches) {
+			totalCount += len(hits)
+			offer(top, near, hits)
+		}
+		return totalCount
+	})
 }
 
 func offerNearest(top *topKeys, near nearCell, hits []int) {

@@ -56,6 +56,10 @@ type topKeys struct {
 	cutoff sortKey
 }
 
+func newTopKeys(after sortKey, capacity int) *topKeys {
+	return &topKeys{after: after, capacity: capacity, keys: make([]sortKey, 0, capacity), cutoff: afterAllKeys}
+}
+
 // canAdmit reports whether a key with at most this score and at least this distance could enter.
 func (t *topKeys) canAdmit(score float64, distance geo.Distance) bool {
 	return score > t.cutoff.Score || score == t.cutoff.Score && distance <= t.cutoff.Distance
@@ -95,8 +99,7 @@ func (p pager) startPage(request paging.Request) (*topKeys, error) {
 	if err != nil || request.Cursor != "" && !hmac.Equal(position.MAC, p.sign(position.sortKey).MAC) {
 		return nil, paging.ErrInvalidCursor
 	}
-	capacity := request.Limit + 1
-	return &topKeys{after: position.sortKey, capacity: capacity, keys: make([]sortKey, 0, capacity), cutoff: afterAllKeys}, nil
+	return newTopKeys(position.sortKey, request.Limit+1), nil
 }
 
 func (p pager) finishPage(top *topKeys, totalCount int) Page {

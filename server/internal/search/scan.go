@@ -23,18 +23,18 @@ func (n nearCell) measureDistance(index int) geo.Distance {
 	return geo.ChordToDistance(n.measureSquaredChord(index))
 }
 
-// scan yields each cell in range, nearest first, with its hits: the indexes of the entries that are in range
+// scanCells yields each of cells with its hits: the indexes of the entries that are within radiusKm
 // and that narrow keeps. It reuses the slice of hits.
-func (g *grid) scan(circle geo.Circle, narrow func(*cell, []int) []int) iter.Seq2[nearCell, []int] {
-	chordLimit := geo.GetChordLimit(circle.RadiusKm)
+func scanCells(cells iter.Seq[nearCell], radiusKm int, narrow func(*cell, []int) []int) iter.Seq2[nearCell, []int] {
+	chordLimit := geo.GetChordLimit(radiusKm)
 	return func(yield func(nearCell, []int) bool) {
 		var allIndexes, hits []int
-		for _, near := range g.listCells(circle) {
+		for near := range cells {
 			for len(allIndexes) < len(near.entries) {
 				allIndexes = append(allIndexes, len(allIndexes))
 			}
 			hits = append(hits[:0], allIndexes[:len(near.entries)]...) // A copy is several times faster than a loop.
-			if !near.maxDistance.IsWithin(circle.RadiusKm) {
+			if !near.maxDistance.IsWithin(radiusKm) {
 				hits = keepHits(hits, func(index int) bool { return near.measureSquaredChord(index) < chordLimit })
 			}
 			if hits = narrow(near.cell, hits); len(hits) > 0 && !yield(near, hits) {

@@ -28,13 +28,6 @@ type scorer struct {
 	minMatchPcts [maxGrade + 1]int
 }
 
-func newScorer(source *content, query JobQuery) *scorer {
-	return &scorer{
-		seeker: query.Seeker, skills: source.vocabulary.findSkills(query.Seeker.Skills),
-		radiusKm: query.Filter.Circle.RadiusKm, companies: &source.companies,
-	}
-}
-
 // raiseMinMatchPcts calls the score formula with optimistic inputs.
 // The minimums never fall, because cells arrive nearest first and the page only improves.
 func (s *scorer) raiseMinMatchPcts(top *topKeys, minDistance geo.Distance) {

@@ -2,6 +2,7 @@ package search
 
 import (
 	"iter"
+	"slices"
 	"sort"
 
 	"aaspaas/internal/geo"
@@ -45,13 +46,15 @@ func (v View) SearchSeekers(query SeekerQuery) (Page, error) {
 }
 
 // collectSeekers offers the seekers that query selects to top, and returns their count.
-func (c *content) collectSeekers(query SeekerQuery, top *topKeys) (totalCount int) {
+func (c *content) collectSeekers(query SeekerQuery, top *topKeys) int {
 	skills := c.vocabulary.findSkills(query.Requirements.Skills)
-	for near, hits := range c.scanSeekers(query.Circle, skills) {
-		totalCount += len(hits)
-		query.Requirements.offerSeekers(top, near, hits, skills)
-	}
-	return totalCount
+	return collectInParallel(c.seekers.listCells(query.Circle), top, func(cells iter.Seq[nearCell], top *topKeys) (totalCount int) {
+		for near, hits := range scanCells(cells, query.Circle.RadiusKm, skills.keepSeekers) {
+			totalCount += len(hits)
+			query.Requirements.offerSeekers(top, near, hits, skills)
+		}
+		return totalCount
+	})
 }
 
 // offerSeekers rules out the seekers whose signature lacks too many skills, and scores the rest.
@@ -75,18 +78,16 @@ func (r *Requirements) offerSeekers(top *topKeys, near nearCell, hits []int, ski
 // CountSeekers returns how many seekers in circle have one of skills.
 func (v View) CountSeekers(circle geo.Circle, skills []string) (count int) {
 	v.read(func() {
-		for _, hits := range v.scanSeekers(circle, v.vocabulary.findSkills(skills)) {
+		for _, hits := range scanCells(slices.Values(v.seekers.listCells(circle)), circle.RadiusKm, v.vocabulary.findSkills(skills).keepSeekers) {
 			count += len(hits)
 		}
 	})
 	return count
 }
 
-// scanSeekers yields each cell in range with its seekers who have one of skills.
-func (c *content) scanSeekers(circle geo.Circle, skills skillFilter) iter.Seq2[nearCell, []int] {
-	return c.seekers.scan(circle, func(source *cell, hits []int) []int {
-		entries := source.entries
-		hits = keepHits(hits, func(index int) bool { return entries[index].skillSignature&skills.signature != 0 })
-		return keepHits(hits, func(index int) bool { return skills.count(source.getSkills(&entries[index])) > 0 })
-	})
+// keepSeekers keeps the seekers who have one of the skills.
+func (s skillFilter) keepSeekers(source *cell, hits []int) []int {
+	entries := source.entries
+	hits = keepHits(hits, func(index int) bool { return entries[index].skillSignature&s.signature != 0 })
+	return keepHits(hits, func(index int) bool { return s.count(source.getSkills(&entries[index])) > 0 })
 }
