@@ -1,6 +1,7 @@
 package feed
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -30,39 +31,33 @@ type Card struct {
 
 // cardBuilder holds what the cards of one request share.
 type cardBuilder struct {
-	seeker   profile.Profile
-	activity activity
-	view     search.View
-	origin   *geo.Point
+	seeker profile.Profile
+	view   search.View
+	origin *geo.Point
 }
 
-// newCardBuilder makes its three reads at once. The builder measures from the home.
+// newCardBuilder reads the profile while it syncs the index. The builder measures from the home.
 func (s *Service) newCardBuilder(ctx context.Context, seekerID uuid.UUID) (*cardBuilder, error) {
 	var (
-		builder cardBuilder
-		reads   errgroup.Group
+		view      search.View
+		indexSync errgroup.Group
 	)
-	reads.Go(func() (err error) {
-		builder.activity, err = s.readActivity(ctx, seekerID)
+	indexSync.Go(func() (err error) {
+		view, err = s.Index.Sync(ctx)
 		return err
 	})
-	reads.Go(func() (err error) {
-		builder.view, err = s.Index.Sync(ctx)
-		return err
-	})
-	reads.Go(func() (err error) {
-		builder.seeker, err = profile.Get(ctx, s.DB.Queries, seekerID)
-		builder.origin = builder.seeker.Home()
-		return err
-	})
-	return &builder, reads.Wait()
+	seeker, err := profile.Get(ctx, s.DB.Queries, seekerID)
+	if err := cmp.Or(err, indexSync.Wait()); err != nil {
+		return nil, err
+	}
+	return &cardBuilder{seeker: seeker, view: view, origin: seeker.Home()}, nil
 }
 
-func (b *cardBuilder) buildCard(job search.Listing, hasOpenStatus bool) Card {
+func (b *cardBuilder) buildCard(job search.Listing, hasOpenStatus bool, seekerActivity *activity) Card {
 	company, fit := b.view.GetCompany(job.CompanyID), b.seeker.ComputeFit(job.Skills, job.MinExperience, job.SalaryMax)
 	card := Card{
 		Listing: job, Company: company, IsOpen: hasOpenStatus && company.IsVerified,
-		IsSaved: b.activity.hasSaved(job.ID), ApplicationID: b.activity.findApplicationID(job.ID),
+		IsSaved: seekerActivity.hasSaved(job.ID), ApplicationID: seekerActivity.findApplicationID(job.ID),
 		Fit: fit, MatchPct: ranking.ComputeMatchPct(fit),
 	}
 	if b.origin != nil {

@@ -55,6 +55,7 @@ func (s *Service) ListCards(ctx context.Context, seekerID uuid.UUID, jobIDs []uu
 // ListDetails reads jobs from the database, in the order of jobIDs. It omits a job that the seeker may not read.
 // A seeker may read an open job, and one that they saved, applied to or were invited to.
 func (s *Service) ListDetails(ctx context.Context, seekerID uuid.UUID, jobIDs []uuid.UUID) ([]Detail, error) {
+	waitForActivity := s.startActivityRead(ctx, seekerID)
 	builder, err := s.newCardBuilder(ctx, seekerID)
 	if err != nil {
 		return nil, err
@@ -63,9 +64,13 @@ func (s *Service) ListDetails(ctx context.Context, seekerID uuid.UUID, jobIDs []
 	if err != nil {
 		return nil, fmt.Errorf("read jobs: %w", err)
 	}
+	seekerActivity, err := waitForActivity()
+	if err != nil {
+		return nil, err
+	}
 	details := make([]Detail, 0, len(rows))
 	for _, row := range rows {
-		card := builder.buildCard(toListing(row), row.Status == store.JobStatusOpen)
+		card := builder.buildCard(toListing(row), row.Status == store.JobStatusOpen, seekerActivity)
 		if card.IsOpen || card.IsSaved || card.ApplicationID != nil || row.IsInvited {
 			details = append(details, s.buildDetail(card, row, &builder.seeker))
 		}

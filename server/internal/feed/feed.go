@@ -43,6 +43,7 @@ type CardPage struct {
 
 // Search returns one page of the jobs that meet criteria, with distances from its centre.
 func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, request paging.Request) (CardPage, error) {
+	waitForActivity := s.startActivityRead(ctx, seekerID)
 	builder, err := s.newCardBuilder(ctx, seekerID)
 	if err != nil {
 		return CardPage{}, err
@@ -59,10 +60,14 @@ func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Crite
 	if err != nil {
 		return CardPage{}, err
 	}
+	seekerActivity, err := waitForActivity()
+	if err != nil {
+		return CardPage{}, err
+	}
 	builder.origin = &filter.Circle.Centre
 	cards := make([]Card, 0, len(page.IDs))
 	for _, job := range builder.view.ListListings(page.IDs) {
-		if card := builder.buildCard(job, true); card.IsOpen {
+		if card := builder.buildCard(job, true, seekerActivity); card.IsOpen {
 			cards = append(cards, card)
 		}
 	}
