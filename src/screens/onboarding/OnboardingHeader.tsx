@@ -69,7 +69,7 @@ export function OnboardingHeader({ step, onBack }: OnboardingHeaderProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  progress: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  progress: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   segment: {
     flex: 1,
     height: 4,

@@ -1,12 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { limits } from '../../../api/limits';
-import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { FormTextField } from '../../../components/FormTextField';
-import { Row } from '../../../components/Stack';
+import { JobTypeChips } from '../../../components/JobTypeChips';
 import { FormSection } from '../shared/FormSection';
 import type { JobFieldsProps } from './jobValues';
 
@@ -25,19 +23,11 @@ export function RoleSection({ control }: JobFieldsProps) {
         maxLength={limits.JobTitle.maxLength}
       />
       <Field label={t('employer:form.jobType')}>
-        <Row isWrapping role="radiogroup">
-          {limits.JobType.enum.map(type => (
-            <Row key={type} style={styles.jobType}>
-              <Chip
-                isStretched
-                role="radio"
-                label={t(`common:jobType.${type}`)}
-                isSelected={type === jobType.value}
-                onPress={() => jobType.onChange(type)}
-              />
-            </Row>
-          ))}
-        </Row>
+        <JobTypeChips
+          role="radio"
+          selectedTypes={[jobType.value]}
+          onPress={jobType.onChange}
+        />
       </Field>
       <FormTextField
         control={control}
@@ -51,8 +41,3 @@ export function RoleSection({ control }: JobFieldsProps) {
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  // Two to a row.
-  jobType: { flexGrow: 1, flexBasis: '40%' },
-});

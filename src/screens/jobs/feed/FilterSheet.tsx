@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { getJobCount, useJobHistogram } from '../../../api/histogram';
 import type { JobFilters, SearchArea } from '../../../api/jobs';
-import { limits } from '../../../api/limits';
 import { useUpdateProfile } from '../../../api/profile';
 import type { TravelMode } from '../../../api/schema';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { RequestError } from '../../../components/ErrorMessage';
 import { Field } from '../../../components/Field';
+import { JobTypeChips } from '../../../components/JobTypeChips';
 import { PresetChips } from '../../../components/PresetChips';
 import { RadiusControl } from '../../../components/RadiusControl';
 import { Sheet } from '../../../components/Sheet';
@@ -119,18 +118,13 @@ export function FilterSheet({
         />
       </Field>
       <Field label={t('jobs:filters.jobType')}>
-        <Row isWrapping>
-          {limits.JobType.enum.map(type => (
-            <Chip
-              key={type}
-              label={t(`common:jobType.${type}`)}
-              isSelected={draft.type?.includes(type)}
-              onPress={() =>
-                updateDraft({ type: toggleJobType(draft.type, type) })
-              }
-            />
-          ))}
-        </Row>
+        <JobTypeChips
+          role="checkbox"
+          selectedTypes={draft.type ?? []}
+          onPress={type =>
+            updateDraft({ type: toggleJobType(draft.type, type) })
+          }
+        />
       </Field>
       <Field label={t('jobs:filters.minSalary')}>
         <PresetChips

@@ -2,11 +2,10 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../../api/limits';
-import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
+import { JobTypeChips } from '../../../components/JobTypeChips';
 import { MoneyField } from '../../../components/MoneyField';
 import { SkillPicker } from '../../../components/SkillPicker';
-import { Row } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { toggleItem } from '../../../utils/toggleItem';
 import type { ProfileFormValues } from './profileForm';
@@ -75,16 +74,11 @@ export function JobTypesField() {
       hint={t('profile:jobTypes.hint')}
       error={fieldState.error?.message}
     >
-      <Row isWrapping>
-        {limits.JobType.enum.map(jobType => (
-          <Chip
-            key={jobType}
-            label={t(`common:jobType.${jobType}`)}
-            isSelected={field.value.includes(jobType)}
-            onPress={() => field.onChange(toggleItem(field.value, jobType))}
-          />
-        ))}
-      </Row>
+      <JobTypeChips
+        role="checkbox"
+        selectedTypes={field.value}
+        onPress={jobType => field.onChange(toggleItem(field.value, jobType))}
+      />
     </Field>
   );
 }
