@@ -40,7 +40,7 @@ UPDATE users SET role = @role::user_role WHERE id = @id AND (role IS NULL OR rol
 INSERT INTO sessions (user_id, expires_at) VALUES (@user_id, @expires_at) RETURNING id;
 
 -- name: GetSessionRole :one
-SELECT u.role FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = @id AND u.deleted_at IS NULL;
+SELECT u.role FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = @id AND s.user_id = @user_id AND u.deleted_at IS NULL;
 
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE id = @id;

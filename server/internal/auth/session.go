@@ -65,7 +65,7 @@ func (s *Service) CreateSession(ctx context.Context, phone string) (Session, err
 
 // Authenticate returns the caller behind claims, or refuses a revoked session.
 func (s *Service) Authenticate(ctx context.Context, claims Claims) (Caller, error) {
-	role, err := s.DB.GetSessionRole(ctx, claims.SessionID)
+	role, err := s.DB.GetSessionRole(ctx, store.GetSessionRoleParams{ID: claims.SessionID, UserID: claims.UserID})
 	if database.IsNotFound(err) {
 		s.revokedSessions.Add(claims.SessionID, struct{}{})
 		return Caller{}, errSessionInvalid

@@ -6,7 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/errgroup"
+	"github.com/sourcegraph/conc"
 
 	"aaspaas/internal/store"
 )
@@ -14,22 +14,26 @@ import (
 // activity holds the jobs that one seeker has saved or applied to.
 type activity store.GetSeekerActivityRow
 
-// startActivityRead reads in the background, and returns a function that waits for the result.
-func (s *Service) startActivityRead(ctx context.Context, seekerID uuid.UUID) func() (*activity, error) {
-	var (
-		row  store.GetSeekerActivityRow
-		read errgroup.Group
-	)
-	read.Go(func() (err error) {
-		row, err = s.DB.GetSeekerActivity(ctx, seekerID)
-		return err
-	})
-	return func() (*activity, error) {
-		if err := read.Wait(); err != nil {
-			return nil, fmt.Errorf("read saved jobs and applications: %w", err)
-		}
-		return (*activity)(&row), nil
+// activityRead reads an activity in the background. Defer its Wait, because a query that outlives
+// its request is cancelled, and pgx then closes the connection.
+type activityRead struct {
+	conc.WaitGroup
+	row store.GetSeekerActivityRow
+	err error
+}
+
+func (s *Service) startActivityRead(ctx context.Context, seekerID uuid.UUID) *activityRead {
+	read := &activityRead{}
+	read.Go(func() { read.row, read.err = s.DB.GetSeekerActivity(ctx, seekerID) })
+	return read
+}
+
+func (r *activityRead) getResult() (*activity, error) {
+	r.Wait()
+	if r.err != nil {
+		return nil, fmt.Errorf("read saved jobs and applications: %w", r.err)
 	}
+	return (*activity)(&r.row), nil
 }
 
 func (a *activity) hasSaved(jobID uuid.UUID) bool { return slices.Contains(a.SavedJobIds, jobID) }

@@ -5,7 +5,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/errgroup"
+	"github.com/sourcegraph/conc"
 
 	"aaspaas/internal/commute"
 	"aaspaas/internal/geo"
@@ -40,14 +40,13 @@ type cardBuilder struct {
 func (s *Service) newCardBuilder(ctx context.Context, seekerID uuid.UUID) (*cardBuilder, error) {
 	var (
 		view      search.View
-		indexSync errgroup.Group
+		syncErr   error
+		indexSync conc.WaitGroup
 	)
-	indexSync.Go(func() (err error) {
-		view, err = s.Index.Sync(ctx)
-		return err
-	})
+	indexSync.Go(func() { view, syncErr = s.Index.Sync(ctx) })
 	seeker, err := profile.Get(ctx, s.DB.Queries, seekerID)
-	if err := cmp.Or(err, indexSync.Wait()); err != nil {
+	indexSync.Wait()
+	if err := cmp.Or(err, syncErr); err != nil {
 		return nil, err
 	}
 	return &cardBuilder{seeker: seeker, view: view, origin: seeker.Home()}, nil

@@ -8,10 +8,8 @@ import (
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/commute"
-	"aaspaas/internal/geo"
 	"aaspaas/internal/profile"
 	"aaspaas/internal/ranking"
-	"aaspaas/internal/search"
 	"aaspaas/internal/skill"
 	"aaspaas/internal/store"
 )
@@ -42,48 +40,14 @@ func (s *Service) GetDetail(ctx context.Context, seekerID, jobID uuid.UUID) (Det
 	return details[0], nil
 }
 
-// ListCards is ListDetails for cards.
-func (s *Service) ListCards(ctx context.Context, seekerID uuid.UUID, jobIDs []uuid.UUID) ([]Card, error) {
-	details, err := s.ListDetails(ctx, seekerID, jobIDs)
-	cards := make([]Card, len(details))
-	for index, detail := range details {
-		cards[index] = detail.Card
-	}
-	return cards, err
-}
-
-// ListDetails reads jobs from the database, in the order of jobIDs. It omits a job that the seeker may not read.
-// A seeker may read an open job, and one that they saved, applied to or were invited to.
+// ListDetails is ListCards for details.
 func (s *Service) ListDetails(ctx context.Context, seekerID uuid.UUID, jobIDs []uuid.UUID) ([]Detail, error) {
-	waitForActivity := s.startActivityRead(ctx, seekerID)
-	builder, err := s.newCardBuilder(ctx, seekerID)
-	if err != nil {
-		return nil, err
+	found, err := s.lookUpJobs(ctx, store.ListPublishedJobsParams{SeekerID: seekerID, Ids: jobIDs, IncludesDescription: true})
+	details := make([]Detail, len(found.cards))
+	for index, card := range found.cards {
+		details[index] = s.buildDetail(card, found.rows[index], &found.seeker)
 	}
-	rows, err := s.DB.ListPublishedJobs(ctx, store.ListPublishedJobsParams{SeekerID: seekerID, Ids: jobIDs})
-	if err != nil {
-		return nil, fmt.Errorf("read jobs: %w", err)
-	}
-	seekerActivity, err := waitForActivity()
-	if err != nil {
-		return nil, err
-	}
-	details := make([]Detail, 0, len(rows))
-	for _, row := range rows {
-		card := builder.buildCard(toListing(row), row.Status == store.JobStatusOpen, seekerActivity)
-		if card.IsOpen || card.IsSaved || card.ApplicationID != nil || row.IsInvited {
-			details = append(details, s.buildDetail(card, row, &builder.seeker))
-		}
-	}
-	return details, nil
-}
-
-func toListing(row store.ListPublishedJobsRow) search.Listing {
-	return search.Listing{
-		ID: row.ID, CompanyID: row.CompanyID, Title: row.Title, LocationLabel: row.LocationLabel, JobType: row.JobType,
-		SalaryMin: row.SalaryMin, SalaryMax: row.SalaryMax, MinExperience: row.MinExperience,
-		Point: geo.Point{Lat: row.Lat, Lng: row.Lng}, Skills: row.Skills, Perks: row.Perks, PublishedAt: row.PublishedAt,
-	}
+	return details, err
 }
 
 func (s *Service) buildDetail(card Card, row store.ListPublishedJobsRow, seeker *profile.Profile) Detail {

@@ -43,7 +43,8 @@ type CardPage struct {
 
 // Search returns one page of the jobs that meet criteria, with distances from its centre.
 func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Criteria, sort search.Sort, request paging.Request) (CardPage, error) {
-	waitForActivity := s.startActivityRead(ctx, seekerID)
+	activityRead := s.startActivityRead(ctx, seekerID)
+	defer activityRead.Wait()
 	builder, err := s.newCardBuilder(ctx, seekerID)
 	if err != nil {
 		return CardPage{}, err
@@ -60,7 +61,7 @@ func (s *Service) Search(ctx context.Context, seekerID uuid.UUID, criteria Crite
 	if err != nil {
 		return CardPage{}, err
 	}
-	seekerActivity, err := waitForActivity()
+	seekerActivity, err := activityRead.getResult()
 	if err != nil {
 		return CardPage{}, err
 	}

@@ -1,6 +1,7 @@
 -- name: ListPublishedJobs :many
 SELECT j.id, j.company_id, j.status, j.title, j.job_type, j.salary_min, j.salary_max, j.lat, j.lng, j.location_label, j.perks,
-    j.skills, j.min_experience, j.openings, j.published_at::timestamptz AS published_at, j.description,
+    j.skills, j.min_experience, j.openings, j.published_at::timestamptz AS published_at,
+    (CASE WHEN @includes_description::boolean THEN j.description ELSE '' END)::text AS description,
     EXISTS (SELECT 1 FROM invites i WHERE i.job_id = j.id AND i.seeker_id = @seeker_id) AS is_invited
 FROM jobs j
 WHERE j.id = ANY(@ids::uuid[]) AND j.status <> 'draft'

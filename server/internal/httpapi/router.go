@@ -10,7 +10,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-redis/redis_rate/v10"
 	"github.com/gorilla/websocket"
-	"golang.org/x/sync/errgroup"
+	"github.com/sourcegraph/conc"
 
 	"aaspaas/internal/apperr"
 	"aaspaas/internal/auth"
@@ -71,12 +71,16 @@ func (s *Server) admitUser(ctx context.Context, token string) (auth.Caller, erro
 	if err != nil {
 		return auth.Caller{}, err
 	}
-	var rateCheck errgroup.Group
-	rateCheck.Go(func() error {
-		return s.Limiter.Check(ctx, "user:"+claims.UserID.String(), redis_rate.PerMinute(s.Config.RequestsPerUserPerMinute))
+	var (
+		rateCheck conc.WaitGroup
+		rateErr   error
+	)
+	rateCheck.Go(func() {
+		rateErr = s.Limiter.Check(ctx, "user:"+claims.UserID.String(), redis_rate.PerMinute(s.Config.RequestsPerUserPerMinute))
 	})
 	caller, err := s.Auth.Authenticate(ctx, claims)
-	return caller, cmp.Or(err, rateCheck.Wait())
+	rateCheck.Wait()
+	return caller, cmp.Or(err, rateErr)
 }
 
 // readToken also accepts the subprotocols "bearer" and the token, because a WebSocket client cannot always set a header.

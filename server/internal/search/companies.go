@@ -12,7 +12,7 @@ import (
 // never is the expiry of a company without ratings.
 const never int64 = math.MaxInt64
 
-// Company holds what all jobs of a company share, so a suspension or a rating is one write.
+// Company holds what all jobs of a company share, so a rating changes no job.
 type Company struct {
 	Name       string
 	LogoID     *uuid.UUID

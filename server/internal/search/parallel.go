@@ -2,8 +2,9 @@ package search
 
 import (
 	"iter"
-	"sync"
 	"sync/atomic"
+
+	"github.com/sourcegraph/conc"
 )
 
 // workerCount limits the goroutines of one search. Each prunes against its own page, so more of them score more entries.
@@ -24,7 +25,7 @@ func collectInParallel(cells []nearCell, top *topKeys, collect collector) (total
 		}
 	}
 	var (
-		workers sync.WaitGroup
+		workers conc.WaitGroup // It passes a panic to the caller, which answers 500.
 		tops    [workerCount]*topKeys
 		counts  [workerCount]int
 	)

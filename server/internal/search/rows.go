@@ -98,7 +98,8 @@ func (c *content) applyJobs(rows pgx.Rows) error {
 	return c.applyRows(rows, targets, func() {
 		c.jobs.remove(id.Bytes)
 		companyIndex, isVerified := c.companies.findVerified(companyID.Bytes)
-		if !isOpen || !isVerified {
+		// A job type is unknown while a later release, which adds it, is being rolled out.
+		if !isOpen || !isVerified || !slices.Contains(jobTypes, store.JobType(jobType)) {
 			return
 		}
 		job.id, job.companyIndex, job.publishedAtMicros = id.Bytes, companyIndex, publishedAt.Time.UnixMicro()
