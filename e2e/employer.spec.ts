@@ -154,6 +154,7 @@ test('a job that is edited after a lost response is saved once, with the edit', 
 
   await page.getByLabel('Job title').fill('Head Cashier');
   await phone.tap('Save draft');
+  await phone.tap(/Update that job/);
 
   await expect(page.getByText('Draft saved')).toBeVisible();
   expect((await recruiter.api.GET('/company/jobs')).data?.items).toMatchObject([

@@ -1,3 +1,5 @@
+import { createRecruiter } from '../e2e/support/builders';
+import { dropNextResponse } from '../e2e/support/network';
 import { test } from './support/fixtures';
 
 const SALES_JOB = 'Pharmacy Sales Associate';
@@ -35,6 +37,19 @@ test('job form', async ({ app, recruiter }) => {
   await app.tap('employer:job.menu');
   await app.tap('employer:action.edit');
   await app.captureScrolling('edit job', 8);
+});
+
+test('lost response', async ({ app, page, backend }) => {
+  await app.launch(await createRecruiter(backend));
+  await app.tap('employer:dashboard.postJob');
+  await app.fill('employer:form.title', 'Cashier');
+  const failure = page.waitForEvent('requestfailed');
+  await dropNextResponse(page, 'POST', '/jobs');
+  await app.tap('employer:form.saveDraft');
+  await failure;
+  await app.fill('employer:form.title', 'Head Cashier');
+  await app.tap('employer:form.saveDraft');
+  await app.captureModal('earlier job');
 });
 
 test('applicants', async ({ app, recruiter }) => {

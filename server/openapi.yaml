@@ -386,6 +386,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/JobInput' }
       responses:
+        '200':
+          description: The job that an earlier request with this key created. The body was ignored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Job' }
         '201':
           description: Created
           content:
@@ -1911,9 +1916,6 @@ components:
         published_at: { type: string, format: date-time }
         updated_at: { type: string, format: date-time }
         stage_counts: { $ref: '#/components/schemas/StageCounts' }
-        idempotency_key:
-          type: string
-          description: The Idempotency-Key of the request that created the job.
     JobPage:
       type: object
       required: [items, next_cursor]

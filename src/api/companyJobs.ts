@@ -72,40 +72,42 @@ export function useCompanyJob(id: string) {
   });
 }
 
-interface SaveJobRequest {
-  body: JobInput;
-  /** Requests with the same key create one job. */
-  idempotencyKey?: string;
-  /** Set when an earlier request had idempotencyKey, and so may have created the job with other values. */
-  isRetry?: boolean;
+/** Updates the job with id, or creates one job for each idempotencyKey. */
+export type JobTarget = { id: string } | { idempotencyKey: string };
+
+interface SavedJob {
+  job: Job;
+  /** An earlier request with the same key created job, and the server ignored this body. */
+  isRepeat: boolean;
 }
 
 function updateJob(api: ApiClient, id: string, body: JobPatch): Promise<Job> {
   return readData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body }));
 }
 
-async function createJob(
+async function saveJob(
   api: ApiClient,
-  { body, idempotencyKey, isRetry }: SaveJobRequest,
-): Promise<Job> {
-  const header = { 'Idempotency-Key': idempotencyKey };
-  const job = await readData(api.POST('/jobs', { params: { header }, body }));
-  if (!isRetry) {
-    return job;
+  target: JobTarget,
+  body: JobInput,
+): Promise<SavedJob> {
+  if ('id' in target) {
+    return { job: await updateJob(api, target.id, body), isRepeat: false };
   }
-  // The server ignores the body of a repeated key, and an open job cannot return to draft.
-  const status = job.status === 'open' ? 'open' : body.status;
-  return updateJob(api, job.id, { ...body, status });
+  const header = { 'Idempotency-Key': target.idempotencyKey };
+  const { data, response } = await api.POST('/jobs', {
+    params: { header },
+    body,
+  });
+  return { job: data as Job, isRepeat: response.status === 200 };
 }
 
-/** Updates the job with that id, or creates a job when id is undefined. */
-export function useSaveCompanyJob(id?: string) {
+export function useSaveCompanyJob() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (request: SaveJobRequest) =>
-      id ? updateJob(api, id, request.body) : createJob(api, request),
-    onSuccess(job) {
+    mutationFn: ({ target, body }: { target: JobTarget; body: JobInput }) =>
+      saveJob(api, target, body),
+    onSuccess({ job }) {
       queryClient.setQueryData(getJobKey(job.id), job);
       // Matches in talent search are computed from the job.
       queryClient.invalidateQueries({ queryKey: talentKey });

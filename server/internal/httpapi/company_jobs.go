@@ -12,7 +12,7 @@ import (
 
 func (s *Server) CreateJob(ctx context.Context, request api.CreateJobRequestObject) (api.CreateJobResponseObject, error) {
 	body := request.Body
-	created, err := s.Jobs.Create(ctx, getCaller(ctx).UserID, job.Changes{
+	created, isNew, err := s.Jobs.Create(ctx, getCaller(ctx).UserID, job.Changes{
 		Title: &body.Title, Description: body.Description, Skills: body.Skills, Perks: body.Perks,
 		MinExperience: body.MinExperience, Openings: body.Openings, SalaryMin: body.SalaryMin, SalaryMax: body.SalaryMax,
 		Lat: body.Lat, Lng: body.Lng, LocationLabel: body.LocationLabel,
@@ -20,6 +20,9 @@ func (s *Server) CreateJob(ctx context.Context, request api.CreateJobRequestObje
 	}, request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
+	}
+	if !isNew {
+		return api.CreateJob200JSONResponse(toJob(ctx, created)), nil
 	}
 	return api.CreateJob201JSONResponse(toJob(ctx, created)), nil
 }
@@ -63,24 +66,23 @@ func (s *Server) ListCompanyJobs(ctx context.Context, request api.ListCompanyJob
 func toJob(ctx context.Context, source job.Job) api.Job {
 	counts := source.StageCounts
 	return api.Job{
-		ID:             source.ID,
-		CompanyID:      source.CompanyID,
-		Title:          source.Title,
-		Description:    source.Description,
-		Skills:         skill.Labels(source.Skills, i18n.FromContext(ctx)),
-		MinExperience:  source.MinExperience,
-		SalaryMin:      source.SalaryMin,
-		SalaryMax:      source.SalaryMax,
-		JobType:        api.JobType(source.JobType),
-		Openings:       source.Openings,
-		Lat:            source.Lat,
-		Lng:            source.Lng,
-		LocationLabel:  source.LocationLabel,
-		Perks:          source.Perks,
-		Status:         api.JobStatus(source.Status),
-		PublishedAt:    source.PublishedAt,
-		UpdatedAt:      source.UpdatedAt,
-		IdempotencyKey: source.IdempotencyKey,
+		ID:            source.ID,
+		CompanyID:     source.CompanyID,
+		Title:         source.Title,
+		Description:   source.Description,
+		Skills:        skill.Labels(source.Skills, i18n.FromContext(ctx)),
+		MinExperience: source.MinExperience,
+		SalaryMin:     source.SalaryMin,
+		SalaryMax:     source.SalaryMax,
+		JobType:       api.JobType(source.JobType),
+		Openings:      source.Openings,
+		Lat:           source.Lat,
+		Lng:           source.Lng,
+		LocationLabel: source.LocationLabel,
+		Perks:         source.Perks,
+		Status:        api.JobStatus(source.Status),
+		PublishedAt:   source.PublishedAt,
+		UpdatedAt:     source.UpdatedAt,
 		StageCounts: api.StageCounts{
 			Applied:            counts[store.StageApplied],
 			Shortlisted:        counts[store.StageShortlisted],

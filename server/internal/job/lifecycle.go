@@ -18,9 +18,9 @@ import (
 
 // Create saves a job. Without changes, it is a full-time draft with one opening at the office.
 // A repeated idempotencyKey returns the job that it created, and ignores changes.
-func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes, idempotencyKey *string) (Job, error) {
+func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes, idempotencyKey *string) (created Job, isNew bool, err error) {
 	var jobID uuid.UUID
-	err := s.DB.Transact(ctx, func(tx *store.Queries) error {
+	err = s.DB.Transact(ctx, func(tx *store.Queries) error {
 		owner, err := lockRecruiter(ctx, tx, userID)
 		if err != nil {
 			return err
@@ -33,6 +33,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes,
 				return err
 			}
 		}
+		isNew = true
 		now := s.Clock.Now()
 		job, err := s.applyChanges(newDraft(owner), owner, changes, now)
 		if err != nil {
@@ -50,9 +51,10 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, changes Changes,
 		return notification.AnnounceJob(ctx, tx, jobID, now)
 	})
 	if err != nil {
-		return Job{}, err
+		return Job{}, false, err
 	}
-	return s.Get(ctx, userID, jobID)
+	created, err = s.Get(ctx, userID, jobID)
+	return created, isNew, err
 }
 
 // Update edits, publishes or closes a job. Closing rejects its active applications.

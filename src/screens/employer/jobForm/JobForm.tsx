@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CloseJobButton } from './CloseJobButton';
+import { EarlierJobSheet } from './EarlierJobSheet';
 import { JobFormFooter } from './JobFormFooter';
 import { JobPreview } from './JobPreview';
 import { PaySection } from './PaySection';
@@ -18,7 +19,8 @@ export function JobForm(props: JobFormProps) {
   const { company, mode, source } = props;
   const { t } = useTranslation();
   const jobForm = useJobForm(props);
-  const { control, draft } = jobForm;
+  const { control, draft, earlierJobDialog } = jobForm;
+  const earlier = earlierJobDialog.subject;
   const workplaceSection = (
     <WorkplaceSection control={control} company={company} />
   );
@@ -50,6 +52,14 @@ export function JobForm(props: JobFormProps) {
         <JobPreview control={control} company={company} />
         {mode === 'edit' && source && <CloseJobButton job={source} />}
       </ScrollContent>
+      {earlier && (
+        <EarlierJobSheet
+          {...earlierJobDialog.modalProps}
+          job={earlier.job}
+          onUpdate={() => jobForm.updateEarlierJob(earlier.job, earlier.status)}
+          onKeepBoth={() => jobForm.saveSeparateJob(earlier.status)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import type { Control } from 'react-hook-form';
 
 import { limits } from '../../../api/limits';
@@ -75,4 +76,9 @@ export function toJobInput({
     lng: workplace.lng,
     location_label: workplace.label,
   } satisfies JobInput;
+}
+
+/** Reports whether both values would be sent as the same job. */
+export function hasSameDetails(first: JobValues, second: JobValues): boolean {
+  return hashKey([toJobInput(first)]) === hashKey([toJobInput(second)]);
 }

@@ -3,13 +3,14 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveCompanyJob } from '../../../api/companyJobs';
+import { type JobTarget, useSaveCompanyJob } from '../../../api/companyJobs';
 import type { Company, Job } from '../../../api/schema';
 import { generateIdempotencyKey } from '../../../api/useIdempotencyKeys';
+import { useDialog } from '../../../components/useDialog';
 import { useToast } from '../../../context/ToastContext';
 import { setServerError } from '../../../utils/setServerError';
-import { toJobInput, toJobValues } from './jobValues';
-import { useJobDraft } from './useJobDraft';
+import { useFormDraft } from '../../../utils/useFormDraft';
+import { hasSameDetails, toJobInput, toJobValues } from './jobValues';
 
 export interface JobFormProps {
   company: Company;
@@ -18,14 +19,17 @@ export interface JobFormProps {
   source?: Job;
 }
 
+type SaveStatus = 'draft' | 'open';
+
 export function useJobForm({ company, mode, source }: JobFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const form = useForm({ defaultValues: toJobValues(company, source) });
-  const draft = useJobDraft(`jobForm:${mode}:${source?.id ?? 'new'}`, form);
+  const draft = useFormDraft(`jobForm:${mode}:${source?.id ?? 'new'}`, form);
   const editedJob = mode === 'edit' ? source : undefined;
-  const saveJob = useSaveCompanyJob(editedJob?.id);
+  const saveJob = useSaveCompanyJob();
+  const earlierJobDialog = useDialog<{ job: Job; status: SaveStatus }>();
   const isPublished = editedJob?.status === 'open';
 
   const { watch, clearErrors } = form;
@@ -51,20 +55,31 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
       : t('employer:form.publishedHidden');
   }
 
-  function assignIdempotencyKey() {
-    const earlierKey = form.getValues('idempotencyKey');
-    const idempotencyKey = earlierKey ?? generateIdempotencyKey();
+  function assignIdempotencyKey(idempotencyKey = generateIdempotencyKey()) {
     form.setValue('idempotencyKey', idempotencyKey);
-    return { idempotencyKey, isRetry: earlierKey !== undefined };
+    return { idempotencyKey };
+  }
+
+  function getTarget(): JobTarget {
+    return editedJob
+      ? { id: editedJob.id }
+      : assignIdempotencyKey(form.getValues('idempotencyKey'));
   }
 
   // The user may leave during the request. Unlike the callbacks of mutate, this still removes the stored values.
-  async function sendJob(status: 'draft' | 'open') {
+  async function sendJob(status: SaveStatus, target = getTarget()) {
     try {
-      const body = { ...toJobInput(form.getValues()), status };
-      const job = await saveJob.mutateAsync(
-        editedJob ? { body } : { body, ...assignIdempotencyKey() },
-      );
+      const values = form.getValues();
+      const body = { ...toJobInput(values), status };
+      const { job, isRepeat } = await saveJob.mutateAsync({ target, body });
+      if (
+        isRepeat &&
+        (job.status !== status ||
+          !hasSameDetails(values, toJobValues(company, job)))
+      ) {
+        earlierJobDialog.open({ job, status });
+        return;
+      }
       draft.finishDraft();
       toast.showSuccess(getSuccessMessage(job));
     } catch (error) {
@@ -99,6 +114,12 @@ export function useJobForm({ company, mode, source }: JobFormProps) {
     isPublished,
     savingStatus: saveJob.isPending ? saveJob.variables.body.status : undefined,
     saveDraft,
+    earlierJobDialog,
+    // An open job cannot return to draft.
+    updateEarlierJob: (job: Job, status: SaveStatus) =>
+      sendJob(job.status === 'open' ? 'open' : status, { id: job.id }),
+    saveSeparateJob: (status: SaveStatus) =>
+      sendJob(status, assignIdempotencyKey()),
     publishJob: form.handleSubmit(() => sendJob('open')),
   };
 }
