@@ -58,7 +58,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.pill,
-    backgroundColor: colors.tint,
+    backgroundColor: colors.segmentTrack,
   },
   target: {
     flexGrow: 1,
@@ -75,6 +75,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: {
+    backgroundColor: colors.selectedSegment,
+    boxShadow: shadows.card,
+  },
   label: { flexShrink: 1 },
 }));

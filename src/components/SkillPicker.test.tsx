@@ -25,6 +25,26 @@ test('adds a tapped suggestion', async () => {
   expect(onChange).toHaveBeenCalledWith(['Tally', 'Billing']);
 });
 
+test('offers no custom skill for the English name of a translated suggestion', async () => {
+  renderScreen(
+    () => <SkillPicker label="Skills" value={[]} onChange={jest.fn()} />,
+    {
+      routes: {
+        'GET /skills': { items: [{ id: 'cash_handling', label: 'कैश संभालना' }] },
+      },
+    },
+  );
+
+  await userEvent.type(
+    await screen.findByLabelText('Skills'),
+    'Cash handling',
+    { skipBlur: true },
+  );
+
+  await screen.findByText('कैश संभालना');
+  expect(screen.queryByText(/“Cash handling”/)).toBeNull();
+});
+
 test('removes a tapped selection', async () => {
   const onChange = renderPicker(['Tally', 'Cooking']);
 

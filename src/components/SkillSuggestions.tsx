@@ -36,6 +36,9 @@ export function SkillSuggestions({
     .map(skill => skill.label)
     .filter(label => !containsSkill(selectedSkills, label));
 
+  // An id is the English name, which people also type in the other languages.
+  const englishNames = items.map(skill => skill.id.replaceAll('_', ' '));
+
   return (
     <Column gap="sm">
       <Text variant="metaMedium" color="textSecondary">
@@ -60,14 +63,15 @@ export function SkillSuggestions({
             onPress={() => onSelect(label)}
           />
         ))}
-        {searchText !== '' && !containsSkill(labels, searchText) && (
-          <Chip
-            role="button"
-            icon="pencil-plus-outline"
-            label={t('pickers:skills.addCustom', { skill: searchText })}
-            onPress={onAddTyped}
-          />
-        )}
+        {searchText !== '' &&
+          !containsSkill([...labels, ...englishNames], searchText) && (
+            <Chip
+              role="button"
+              icon="pencil-plus-outline"
+              label={t('pickers:skills.addCustom', { skill: searchText })}
+              onPress={onAddTyped}
+            />
+          )}
       </Row>
     </Column>
   );

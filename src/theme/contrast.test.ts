@@ -2,7 +2,14 @@ import { themes } from './theme';
 
 const MIN_CONTRAST = 4.5;
 
-const surfaces = ['page', 'card', 'mutedFill', 'tint'];
+const surfaces = [
+  'page',
+  'card',
+  'mutedFill',
+  'tint',
+  'segmentTrack',
+  'selectedSegment',
+];
 
 /** The fills that each text colour is drawn on. */
 const fillsByText = {

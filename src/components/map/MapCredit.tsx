@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createStylesHook, radius, sizes, spacing } from '../../theme';
-import { Text } from '../Text';
+import { MAX_FONT_SCALE, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** A short credit that opens to name every data source. */
@@ -19,6 +19,8 @@ export function MapCredit({ corner }: { corner: 'topLeft' | 'bottomRight' }) {
       <Text
         variant="meta"
         color="textSecondary"
+        // The short form stays small, so that it covers few pins.
+        maxFontSizeMultiplier={isExpanded ? MAX_FONT_SCALE : 1}
         style={[styles.text, isExpanded && styles.expandedText]}
       >
         {t(isExpanded ? 'map:credit.full' : 'map:credit.short')}

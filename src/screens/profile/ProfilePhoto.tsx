@@ -1,29 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import { useSetProfilePhoto } from '../../api/profile';
 import type { Profile } from '../../api/schema';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { CameraBadge } from '../../components/CameraBadge';
 import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
 import { Touchable } from '../../components/Touchable';
 import { useToast } from '../../context/ToastContext';
 import type { ImageFile } from '../../services/types';
-import {
-  createStylesHook,
-  radius,
-  shadows,
-  useIsSmallScreen,
-  useTheme,
-} from '../../theme';
+import { createStylesHook, radius, useIsSmallScreen } from '../../theme';
 
 /** The seeker's avatar, as a button that changes or removes the photo. */
 export function ProfilePhoto({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const isSmallScreen = useIsSmallScreen();
   const toast = useToast();
   const isOnline = useIsOnline();
@@ -65,13 +57,7 @@ export function ProfilePhoto({ profile }: { profile: Profile }) {
           imagePath={profile.photo_url}
           size={isSmallScreen ? 56 : 72}
         />
-        <View style={styles.badge}>
-          {setPhoto.isPending ? (
-            <ActivityIndicator color={colors.link} />
-          ) : (
-            <Icon name="camera" size={16} />
-          )}
-        </View>
+        <CameraBadge isBusy={setPhoto.isPending} />
       </Touchable>
       <PhotoSourceSheet
         isVisible={isChoosing}
@@ -89,17 +75,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.onPrimary,
-  },
-  badge: {
-    position: 'absolute',
-    right: -4,
-    bottom: -4,
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
   },
 }));

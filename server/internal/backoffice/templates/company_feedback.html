@@ -10,7 +10,7 @@
 {{define "cells"}}
 <td><strong>{{template "person" buildParams "Name" .ApplicantName}}</strong><small>{{.JobTitle}}</small></td>
 <td class="nowrap">{{.Rating}} of 5<small>{{if .Attended}}Attended{{else}}Did not attend{{end}}</small></td>
-<td class="secondary-text paragraphs">{{with .Note}}{{.}}{{end}}</td>
+<td class="secondary-text paragraphs">{{with .Note}}{{.}}{{else}}–{{end}}</td>
 <td>{{template "time" .CreatedAt}}</td>
 <td>
   <div class="actions">

@@ -1,23 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSetCompanyLogo } from '../../../api/company';
 import { useIsOnline } from '../../../api/connection';
 import type { Company } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
+import { CameraBadge } from '../../../components/CameraBadge';
 import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../context/ToastContext';
-import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 
 export const LOGO_SIZE = 68;
 
 export function CompanyLogoButton({ company }: { company: Company }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const toast = useToast();
   const isOnline = useIsOnline();
   const setLogo = useSetCompanyLogo();
@@ -37,13 +35,7 @@ export function CompanyLogoButton({ company }: { company: Company }) {
           shape="square"
           size={LOGO_SIZE}
         />
-        <View style={styles.badge}>
-          {setLogo.isPending ? (
-            <ActivityIndicator color={colors.onPrimary} />
-          ) : (
-            <Icon name="camera" size={14} color="onPrimary" />
-          )}
-        </View>
+        <CameraBadge isBusy={setLogo.isPending} />
       </Touchable>
       <PhotoSourceSheet
         isVisible={isChoosing}
@@ -55,19 +47,4 @@ export function CompanyLogoButton({ company }: { company: Company }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  button: { marginRight: spacing.xs },
-  badge: {
-    position: 'absolute',
-    right: -6,
-    bottom: -6,
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.primary,
-  },
-}));
+const styles = StyleSheet.create({ button: { marginRight: spacing.xs } });

@@ -67,6 +67,6 @@ export function CandidateSummary({
 }
 
 const styles = StyleSheet.create({
-  // A long skill is truncated to this width before the status moves to the next line.
-  skill: { flexGrow: 1, flexBasis: 80, minWidth: 0 },
+  // The skill moves to the next line before it is truncated.
+  skill: { flexGrow: 1, maxWidth: '100%' },
 });
